@@ -2,6 +2,7 @@ export * from "./api/client";
 export * from "./api/endpoints";
 export * from "./api/errors";
 export * from "./limits";
+export * from "./rules/facility-search";
 export * from "./rules/sessions";
 export * from "./rules/text";
 export * from "./schemas/account";

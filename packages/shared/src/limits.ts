@@ -8,6 +8,7 @@ export const LIMITS = {
   reportCommentChars: 500,
   noteChars: 500,
   searchChars: 100,
+  facilityResults: 50,
   snowDepthCm: 300,
 
   shareMinDistanceM: 100,

@@ -17,11 +17,15 @@ export const facility = z.object({
   id: catalogueId,
   name: z.string(),
   town: z.string(),
+  municipality: z.string().optional(),
   county: z.string(),
   center: point,
   parking: z.array(parking),
 });
 export type Facility = z.infer<typeof facility>;
+
+/** The distance between the heights of an elevation profile. */
+export const PROFILE_STEP_M = 50;
 
 /** A trail as the map data gives it. */
 export const mappedTrail = z.object({
@@ -75,12 +79,18 @@ export const town = z.object({
 });
 export type Town = z.infer<typeof town>;
 
+const catalogueTrail = mappedTrail.extend({
+  /** The OpenStreetMap ways it runs on, by which the next import recognises it. */
+  wayIds: z.array(z.int()).optional(),
+});
+export type CatalogueTrail = z.infer<typeof catalogueTrail>;
+
 /** What the importer produces and the server loads. */
 export const catalogue = z.object({
   format: z.literal(1),
   source: z.enum(["starter", "osm", "sample"]),
   facilities: z.array(facility),
-  trails: z.array(mappedTrail),
+  trails: z.array(catalogueTrail),
   towns: z.array(town),
 });
 export type Catalogue = z.infer<typeof catalogue>;

@@ -1,0 +1,103 @@
+import { LIMITS } from "../limits";
+import type { Facility, MappedTrail, Town } from "../schemas/trails";
+import { foldForSearch } from "./text";
+
+export interface Searchable {
+  facilities: Facility[];
+  trails: Pick<MappedTrail, "facilityId" | "name">[];
+  /** Without them, no search is "not covered". */
+  towns?: Pick<Town, "name" | "county" | "covered">[];
+}
+
+export type FacilitySearch = (query: string) => { items: Facility[]; notCovered: boolean };
+
+/** Folded, with a space before each word, so that `includes` finds the start of one. */
+const toWords = (text: string): string => ` ${foldForSearch(text.replace(/[-–/(),]/g, " "))}`;
+
+interface Entry {
+  facility: Facility;
+  town: string;
+  municipality: string;
+  name: string;
+  county: string;
+  /** Town, municipality, name and trail names, ending in a space. */
+  everything: string;
+}
+
+function indexEntries({ facilities, trails }: Searchable): Entry[] {
+  const trailNames = new Map<string, string>();
+  for (const { facilityId, name } of trails) {
+    trailNames.set(facilityId, `${trailNames.get(facilityId) ?? ""} ${name}`);
+  }
+  return facilities
+    .map((facility) => {
+      const town = toWords(facility.town);
+      const municipality = toWords(facility.municipality ?? "");
+      const name = toWords(facility.name);
+      const everything = `${town}${municipality}${name}${toWords(trailNames.get(facility.id) ?? "")} `;
+      return { facility, town, municipality, name, county: toWords(facility.county), everything };
+    })
+    .sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name));
+}
+
+/** Best first. What passes none of them matched inside a word, as "ljus" does in "elljusspår". */
+const RANKS: ((entry: Entry, phrase: string) => boolean)[] = [
+  (entry, phrase) => entry.town === phrase,
+  (entry, phrase) => entry.municipality === phrase,
+  (entry, phrase) => entry.town.includes(phrase),
+  (entry, phrase) => entry.name.includes(phrase),
+  (entry, phrase) => entry.everything.includes(phrase),
+];
+
+function bestOf(matches: Entry[], phrase: string): Facility[] {
+  const byRank: Facility[][] = [];
+  for (const entry of matches) {
+    const rank = RANKS.findIndex((passes) => passes(entry, phrase));
+    (byRank[rank < 0 ? RANKS.length : rank] ??= []).push(entry.facility);
+  }
+  return byRank.flat().slice(0, LIMITS.facilityResults);
+}
+
+/** Whether each town and county name is covered. A name that is both counts as covered. */
+function indexCoverage({ towns = [] }: Searchable): Map<string, boolean> {
+  const coverage = new Map<string, boolean>();
+  for (const { name, county, covered } of towns) {
+    for (const key of [toWords(name), toWords(county)]) {
+      coverage.set(key, covered || (coverage.get(key) ?? false));
+    }
+  }
+  return coverage;
+}
+
+/**
+ * Indexes facilities once, for the server and for the phone's offline search alike. A query finds
+ * them by town, municipality, name or trail name, and failing that by county.
+ */
+export function createFacilitySearch(searchable: Searchable): FacilitySearch {
+  const entries = indexEntries(searchable);
+  const coverage = indexCoverage(searchable);
+  const places = [...coverage];
+
+  function startsOnlyUncovered(phrase: string): boolean {
+    const started = places.filter(([name]) => name.startsWith(phrase));
+    return started.length > 0 && started.every(([, covered]) => !covered);
+  }
+
+  return (query) => {
+    const phrase = toWords(query);
+    const words = phrase.split(" ").filter(Boolean);
+    if (words.length === 0) return { items: [], notCovered: false };
+
+    let matches = entries.filter((entry) => words.every((word) => entry.everything.includes(word)));
+    // Someone who types "Lund" means that town, and not "Hedlunda elljusspår".
+    if (coverage.get(phrase) === false) {
+      matches = matches.filter((entry) => entry.everything.includes(`${phrase} `));
+      return { items: bestOf(matches, phrase), notCovered: matches.length === 0 };
+    }
+    if (matches.length === 0) matches = entries.filter((entry) => entry.county.includes(phrase));
+    return {
+      items: bestOf(matches, phrase),
+      notCovered: matches.length === 0 && startsOnlyUncovered(phrase),
+    };
+  };
+}
