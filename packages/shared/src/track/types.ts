@@ -1,8 +1,11 @@
-/** One position. `t` is epoch milliseconds; `acc` (accuracy) and `alt` are metres. */
-export interface Fix {
-  t: number;
+export interface Place {
   lat: number;
   lon: number;
+}
+
+/** One position. `t` is epoch milliseconds; `acc` (accuracy) and `alt` are metres. */
+export interface Fix extends Place {
+  t: number;
   acc?: number;
   alt?: number;
 }
