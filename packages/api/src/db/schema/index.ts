@@ -1,0 +1,6 @@
+export * from "./accounts";
+export * from "./catalogue";
+export * from "./flags";
+export * from "./people";
+export * from "./reports";
+export * from "./sessions";
