@@ -1,0 +1,91 @@
+import type { Coordinate } from "ol/coordinate";
+import Feature from "ol/Feature";
+import { MultiLineString, Point } from "ol/geom";
+import VectorLayer from "ol/layer/Vector";
+import VectorImageLayer from "ol/layer/VectorImage";
+import Cluster from "ol/source/Cluster";
+import VectorSource from "ol/source/Vector";
+import { TRAIL_LINES } from "../look";
+import type { MapTrail, Scheme } from "../types";
+import { level, PICTURE_RATIO, project } from "./drawing";
+import { hitsWithin, type Hit } from "./nearest";
+import { lineStyle, nameStyle, pinStyle, toneOf } from "./trailStyles";
+
+/** Further out than this a loop is a speck, and every trail is a pin. */
+const LINES_FROM_ZOOM = 10.5;
+const NAMES_FROM_ZOOM = 11.5;
+const PIN_SPACING_PX = 18;
+
+const rankOf = (feature: Feature) => TRAIL_LINES[toneOf(feature)].rank;
+
+/** Of pins that would overlap, shows only the best groomed. */
+function pinLayer(source: VectorSource, zooms: { minZoom: number } | { maxZoom: number }) {
+  const spaced = new Cluster({
+    source,
+    distance: PIN_SPACING_PX,
+    createCluster: (_, pins) => pins.reduce((a, b) => (rankOf(b) > rankOf(a) ? b : a)),
+  });
+  return new VectorLayer({ source: spaced, zIndex: level("trailPins"), ...zooms });
+}
+
+export class TrailLayers {
+  private readonly lines = new VectorSource();
+  private readonly allPins = new VectorSource();
+  private readonly linelessPins = new VectorSource();
+
+  private readonly lineLayer = new VectorImageLayer({
+    source: this.lines,
+    imageRatio: PICTURE_RATIO,
+    minZoom: LINES_FROM_ZOOM,
+    zIndex: level("trailLines"),
+  });
+  private readonly pinLayers = [
+    pinLayer(this.allPins, { maxZoom: LINES_FROM_ZOOM }),
+    pinLayer(this.linelessPins, { minZoom: LINES_FROM_ZOOM }),
+  ];
+  private readonly nameLayer = new VectorLayer({
+    source: this.allPins,
+    declutter: true,
+    minZoom: NAMES_FROM_ZOOM,
+    zIndex: level("trailNames"),
+  });
+  readonly layers = [this.lineLayer, ...this.pinLayers, this.nameLayer];
+
+  paint(scheme: Scheme): void {
+    this.lineLayer.setStyle(lineStyle(scheme));
+    for (const layer of this.pinLayers) layer.setStyle(pinStyle(scheme));
+    this.nameLayer.setStyle(nameStyle(scheme));
+  }
+
+  update(put: MapTrail[], remove: string[]): void {
+    const stale = [...remove, ...put.map((trail) => trail.id)];
+    replace(this.lines, stale, put.flatMap(lineOf));
+    replace(this.allPins, stale, put.map(pinOf));
+    replace(this.linelessPins, stale, put.filter((trail) => !trail.geometry).map(pinOf));
+  }
+
+  hits(at: Coordinate, reach: number, zoom: number): Hit[] {
+    const shown = zoom > LINES_FROM_ZOOM ? [this.lines, this.linelessPins] : [this.allPins];
+    return shown.flatMap((source) => hitsWithin(source, at, reach));
+  }
+}
+
+function replace(source: VectorSource, ids: string[], features: Feature[]): void {
+  source.removeFeatures(ids.flatMap((id) => source.getFeatureById(id) ?? []));
+  source.addFeatures(features);
+}
+
+function featureOf({ id, tone, label }: MapTrail, geometry: Point | MultiLineString): Feature {
+  const feature = new Feature({ geometry, tone, label });
+  feature.setId(id);
+  return feature;
+}
+
+const pinOf = (trail: MapTrail) => featureOf(trail, new Point(project(trail.location.coordinates)));
+
+function lineOf(trail: MapTrail): Feature[] {
+  const { geometry } = trail;
+  if (!geometry) return [];
+  const parts = geometry.type === "LineString" ? [geometry.coordinates] : geometry.coordinates;
+  return [featureOf(trail, new MultiLineString(parts.map((part) => part.map(project))))];
+}
