@@ -152,6 +152,7 @@ CREATE TABLE "comments" (
 CREATE TABLE "deleted_comments" (
 	"session_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
 	CONSTRAINT "deleted_comments_session_id_id_pk" PRIMARY KEY("session_id","id")
 );
 --> statement-breakpoint
@@ -178,6 +179,7 @@ CREATE TABLE "sessions" (
 	"visibility" text NOT NULL,
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"edited_at" timestamp (3) with time zone NOT NULL,
+	"shared_claim" timestamp (3) with time zone,
 	"moving_sec" integer NOT NULL,
 	"elapsed_sec" integer,
 	"distance_m" double precision NOT NULL,
@@ -213,6 +215,7 @@ ALTER TABLE "role_requests" ADD CONSTRAINT "role_requests_facility_id_facilities
 ALTER TABLE "comments" ADD CONSTRAINT "comments_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_comments" ADD CONSTRAINT "deleted_comments_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_comments" ADD CONSTRAINT "deleted_comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_sessions" ADD CONSTRAINT "deleted_sessions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kudos" ADD CONSTRAINT "kudos_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kudos" ADD CONSTRAINT "kudos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -226,6 +229,8 @@ CREATE INDEX "flags_by_session" ON "flags" USING btree ("session_id");--> statem
 CREATE INDEX "flags_by_comment" ON "flags" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "flags_by_report" ON "flags" USING btree ("report_id");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "follows_by_follower" ON "follows" USING btree ("follower_id","created_at","followee_id");--> statement-breakpoint
+CREATE INDEX "follows_unconfirmed_first" ON "follows" USING btree ("followee_id",(not confirmed),"created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "follows_by_followee" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "grooming_events_by_reporter" ON "grooming_events" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "guest_keys_by_expiry" ON "guest_keys" USING btree ("expires_at");--> statement-breakpoint
@@ -235,6 +240,7 @@ CREATE INDEX "comments_by_session" ON "comments" USING btree ("session_id","posi
 CREATE INDEX "comments_by_author" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "comments_by_recipient" ON "comments" USING btree ("recipient_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "deleted_sessions_by_version" ON "deleted_sessions" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "kudos_by_time" ON "kudos" USING btree ("session_id","created_at","user_id");--> statement-breakpoint
 CREATE INDEX "kudos_by_user" ON "kudos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "kudos_by_recipient" ON "kudos" USING btree ("recipient_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_by_version" ON "sessions" USING btree ("owner_id","version");--> statement-breakpoint

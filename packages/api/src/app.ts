@@ -10,6 +10,8 @@ import { serveWebBuild } from "./middleware/web-build";
 import { accountRoutes } from "./routes/accounts";
 import { createBinder, type BinderOptions } from "./routes/bind";
 import { openApiDocument } from "./routes/openapi";
+import { peopleRoutes } from "./routes/people";
+import { sessionRoutes } from "./routes/sessions";
 import { checkHealth, type Samples } from "./services/health";
 
 export interface AppOptions extends Partial<BinderOptions> {
@@ -36,6 +38,8 @@ export function createApp({
 
   bind("health", (visitor) => checkHealth(visitor, samples));
   accountRoutes(bind);
+  sessionRoutes(bind);
+  peopleRoutes(bind);
 
   let document: object | undefined;
   app.get("/api/openapi.json", (c) => reply(c.req, 200, (document ??= openApiDocument())));

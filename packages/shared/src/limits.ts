@@ -20,6 +20,10 @@ export const LIMITS = {
   trackPoints: 250_000,
   requestBytes: 4 * 1024 * 1024,
 
+  /** The trails that a card in a list names; the session itself has them all. */
+  cardTrails: 3,
+  following: 5000,
+
   reportIntervalMs: 10 * 60_000,
   reportAgeMs: 14 * 24 * 3600_000,
   groomingAheadMs: 5 * 60_000,

@@ -17,8 +17,35 @@ const GZIP_HEADERS = { ...JSON_HEADERS, "Content-Encoding": "gzip" };
 export const acceptsGzip = (request: HonoRequest): boolean =>
   /\bgzip\b(?!\s*;\s*q=0(?![.\d]*[1-9]))/.test(request.header("Accept-Encoding") ?? "");
 
+/** For a reply too large to hold in memory: its JSON text, piece by piece. */
+export class JsonStream {
+  constructor(readonly pieces: AsyncIterable<string>) {}
+}
+
+function streamed(request: HonoRequest, status: number, { pieces }: JsonStream): Response {
+  const iterator = pieces[Symbol.asyncIterator]();
+  const gzip = acceptsGzip(request);
+  const bytes = new ReadableStream({
+    async pull(controller) {
+      // The cause is dropped because the runtime would log it, query parameters included.
+      const piece = await iterator.next().catch(() => {
+        throw new Error("A reply was cut short");
+      });
+      if (piece.done) controller.close();
+      else controller.enqueue(Buffer.from(piece.value));
+    },
+  });
+  return gzip
+    ? new Response(bytes.pipeThrough(new CompressionStream("gzip")), {
+        status,
+        headers: GZIP_HEADERS,
+      })
+    : new Response(bytes, { status, headers: JSON_HEADERS });
+}
+
 export function reply(request: HonoRequest, status: number, value: unknown): Response {
   if (status === 204) return new Response(null, { status, headers: HEADERS });
+  if (value instanceof JsonStream) return streamed(request, status, value);
   const text = JSON.stringify(value);
   return text.length >= COMPRESS_FROM_CHARS && acceptsGzip(request)
     ? new Response(Bun.gzipSync(text, GZIP), { status, headers: GZIP_HEADERS })

@@ -1,5 +1,6 @@
-import { editProfile, getAccount } from "../services/accounts";
+import { deleteAccount, editProfile, getAccount } from "../services/accounts";
 import { changePassword, recover, signIn, signUp } from "../services/credentials";
+import { exportAccount } from "../services/export";
 import { revokeToken } from "../services/tokens";
 import type { Bind } from "./bind";
 
@@ -11,4 +12,6 @@ export function accountRoutes(bind: Bind): void {
   bind("changePassword", (me, { body }) => changePassword(me, body));
   bind("getAccount", getAccount);
   bind("editProfile", (me, { body }) => editProfile(me, body.displayName));
+  bind("deleteAccount", deleteAccount);
+  bind("exportAccount", exportAccount);
 }

@@ -12,7 +12,7 @@ import type { Database } from "../db/database";
 import { senderAddress, type Connection } from "../middleware/address";
 import { authenticate } from "../middleware/auth";
 import { limitBody, readJson } from "../middleware/body";
-import { reply } from "../middleware/reply";
+import { reply, type JsonStream } from "../middleware/reply";
 import { Throttle } from "../middleware/throttle";
 import type { Member, Visitor } from "../services/context";
 import { validate } from "../validate";
@@ -23,7 +23,10 @@ type CallerOf<Name extends EndpointName> = (typeof ENDPOINTS)[Name] extends { au
 
 export type Bind = <Name extends EndpointName>(
   name: Name,
-  handle: (caller: CallerOf<Name>, input: ValidInputOf<Name>) => Promise<ReplyOf<Name>>,
+  handle: (
+    caller: CallerOf<Name>,
+    input: ValidInputOf<Name>,
+  ) => Promise<ReplyOf<Name> | JsonStream>,
 ) => void;
 
 export interface BinderOptions {

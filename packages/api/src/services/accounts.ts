@@ -41,6 +41,11 @@ export async function editProfile(me: Actor, displayName: string): Promise<Accou
   return { ...account, displayName };
 }
 
+/** One statement, and so one transaction: every table that refers to a user cascades. */
+export async function deleteAccount({ db, userId }: Actor): Promise<void> {
+  await db.delete(users).where(eq(users.id, userId));
+}
+
 /** For operator commands, which name people by username. */
 export async function userIdOf({ db }: Context, username: string): Promise<string> {
   const [user] = await db

@@ -1,5 +1,6 @@
-import { LIMITS, Refusal, type Page } from "@ski/shared";
-import type { z } from "zod";
+import { instant, LIMITS, Refusal, uuid, type Page } from "@ski/shared";
+import { sql, type SQLWrapper } from "drizzle-orm";
+import { z } from "zod";
 
 /** One more than a page: the extra row tells whether another page follows. */
 export const ROWS_TO_FETCH = LIMITS.pageSize + 1;
@@ -25,3 +26,16 @@ export function readCursor<Key>(key: z.ZodType<Key>, cursor: string | undefined)
     throw new Refusal("invalid", "cursor: must be a nextCursor that this list gave");
   }
 }
+
+export const cursorTime = instant.transform((text) => new Date(text).toISOString());
+export const timeAndId = z.tuple([cursorTime, uuid]);
+
+/** The rows after `key` in a list that is sorted by `columns`, all descending. */
+export function sortedBelow(columns: SQLWrapper[], key: unknown[] | undefined) {
+  return key && sql`(${sql.join(columns, sql`, `)}) < ${key}`;
+}
+
+export const withIsoTime = <Row extends { createdAt: Date }>({ createdAt, ...row }: Row) => ({
+  ...row,
+  createdAt: createdAt.toISOString(),
+});

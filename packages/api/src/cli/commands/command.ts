@@ -20,3 +20,7 @@ export function defineCommand<Args extends z.ZodTuple>(command: {
 }): Command {
   return { ...command, run: (context, args) => command.run(context, validate(command.args, args)) };
 }
+
+/** A skier's words on one line, with nothing in them that a terminal would obey. */
+export const quoted = (words: string | null): string =>
+  JSON.stringify(words ?? "").replace(/[\p{Cc}\p{Bidi_Control}]/gu, "\uFFFD");

@@ -1,6 +1,6 @@
-import { accountCommands } from "./accounts";
 import type { Command } from "./command";
+import { moderationCommands } from "./moderation";
 
 export const COMMANDS: Record<string, Command> = {
-  ...accountCommands,
+  ...moderationCommands,
 };

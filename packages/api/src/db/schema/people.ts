@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { boolean, index, pgTable, primaryKey } from "drizzle-orm/pg-core";
 import { moment } from "../columns";
 import { userReference } from "./accounts";
@@ -13,6 +14,13 @@ export const follows = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
+    index("follows_by_follower").on(table.followerId, table.createdAt, table.followeeId),
+    index("follows_unconfirmed_first").on(
+      table.followeeId,
+      sql`(not confirmed)`,
+      table.createdAt,
+      table.followerId,
+    ),
     index("follows_by_followee").on(table.followeeId, table.createdAt, table.followerId),
   ],
 );

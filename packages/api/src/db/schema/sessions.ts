@@ -27,6 +27,8 @@ export const sessions = pgTable(
     visibility: text().$type<Visibility>().notNull(),
     startedAt: moment().notNull(),
     editedAt: moment().notNull(),
+    /** The time that the last edit to share it claimed, by which its replay is recognised. */
+    sharedClaim: moment(),
     movingSec: integer().notNull(),
     elapsedSec: integer(),
     distanceM: doublePrecision().notNull(),
@@ -74,6 +76,7 @@ export const kudos = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.sessionId, table.userId] }),
+    index("kudos_by_time").on(table.sessionId, table.createdAt, table.userId),
     index("kudos_by_user").on(table.userId),
     index("kudos_by_recipient").on(table.recipientId, table.createdAt),
   ],
@@ -101,6 +104,10 @@ export const comments = pgTable(
 /** Keeps a replayed comment from coming back after its deletion. */
 export const deletedComments = pgTable(
   "deleted_comments",
-  { sessionId: sessionReference().notNull(), id: uuid().notNull() },
+  {
+    sessionId: sessionReference().notNull(),
+    id: uuid().notNull(),
+    authorId: userReference().notNull(),
+  },
   (table) => [primaryKey({ columns: [table.sessionId, table.id] })],
 );

@@ -1,0 +1,93 @@
+import type { ExportedSession, ServerExport } from "@ski/shared";
+import { trackFromText } from "@ski/shared/track";
+import { and, eq, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import {
+  blocks,
+  comments,
+  follows,
+  groomingEvents,
+  kudos,
+  reports,
+  sessions,
+  users,
+} from "../db/schema";
+import { JsonStream } from "../middleware/reply";
+import { getAccount, personFields } from "./accounts";
+import { selectComments, toComment } from "./comments";
+import type { Actor } from "./context";
+import { selectKudos } from "./kudos";
+import { withIsoTime } from "./paging";
+import { ownFields, toOwnSession } from "./session-cards";
+
+async function allButSessions(me: Actor): Promise<Omit<ServerExport, "sessions">> {
+  const { db, now, userId } = me;
+  const people = (other: PgColumn, condition: SQL) =>
+    db
+      .select(personFields)
+      .from(users)
+      .innerJoin(other.table, and(eq(other, users.id), condition))
+      .orderBy(users.username);
+  const profile = await getAccount(me);
+  const reported = await db
+    .select()
+    .from(reports)
+    .where(eq(reports.authorId, userId))
+    .orderBy(reports.createdAt);
+  const groomed = await db
+    .select()
+    .from(groomingEvents)
+    .where(eq(groomingEvents.reporterId, userId))
+    .orderBy(groomingEvents.groomedAt);
+
+  return {
+    format: 1,
+    exportedAt: now.toISOString(),
+    profile,
+    reports: reported.map((report) => ({
+      ...withIsoTime(report),
+      authorName: profile.displayName,
+    })),
+    grooming: groomed.map((event) => ({ ...event, groomedAt: event.groomedAt.toISOString() })),
+    follows: await people(follows.followeeId, eq(follows.followerId, userId)),
+    followers: await people(follows.followerId, eq(follows.followeeId, userId)),
+    blocks: await people(blocks.blockedId, eq(blocks.blockerId, userId)),
+    comments: (await selectComments(db, eq(comments.authorId, userId))).map(toComment),
+    kudos: (await selectKudos(db, eq(kudos.userId, userId))).map(withIsoTime),
+  };
+}
+
+async function exportedSession({ db }: Actor, id: string): Promise<ExportedSession | undefined> {
+  const [row] = await db
+    .select({ own: ownFields, track: sessions.track })
+    .from(sessions)
+    .where(eq(sessions.id, id));
+  if (!row) return undefined;
+  const { preview, ...session } = toOwnSession(row.own);
+  const segments = row.track ? trackFromText(row.track) : [];
+  const track = segments.flatMap((fixes, segment) => fixes.map((fix) => ({ segment, ...fix })));
+  return { ...session, track };
+}
+
+/** Years of tracks are hundreds of megabytes as JSON, so sessions are sent one at a time. */
+export async function exportAccount(me: Actor): Promise<JsonStream> {
+  const head = JSON.stringify(await allButSessions(me));
+  const owned = await me.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.ownerId, me.userId))
+    .orderBy(sessions.startedAt, sessions.id);
+
+  async function* pieces() {
+    yield `${head.slice(0, -1)},"sessions":[`;
+    let separator = "";
+    for (const { id } of owned) {
+      const session = await exportedSession(me, id);
+      if (!session) continue;
+      yield separator + JSON.stringify(session);
+      separator = ",";
+    }
+    yield "]}";
+  }
+  return new JsonStream(pieces());
+}
