@@ -19,6 +19,7 @@ export const LIMITS = {
   /** A little under three days at one fix a second. */
   trackPoints: 250_000,
   requestBytes: 4 * 1024 * 1024,
+  gpxBytes: 50 * 1024 * 1024,
 
   /** The trails that a card in a list names; the session itself has them all. */
   cardTrails: 3,

@@ -19,3 +19,31 @@ export const isStorable = ({ t, lat, lon, acc, alt }: Fix): boolean =>
   isOnEarth(lat, lon) &&
   (acc === undefined || (acc >= 0 && acc <= MAX_METRES)) &&
   (alt === undefined || isAltitude(alt));
+
+export const MAX_ACCURACY_M = 30;
+
+/**
+ * The fix exactly as it will be stored, so that a saved track measures the same as the live one.
+ * Null when it is of no use: inaccurate, impossible, or the 0,0 of a receiver with no position.
+ */
+export function usableFix({ t, lat, lon, acc, alt }: Fix): Fix | null {
+  if (!isInstant(t) || !isOnEarth(lat, lon) || (lat === 0 && lon === 0)) return null;
+  if (acc != null && !(acc > 0 && acc <= MAX_ACCURACY_M)) return null;
+  const fix: Fix = {
+    t: Math.round(t),
+    lat: toSteps(lat, STEPS_PER_DEGREE),
+    lon: toSteps(lon, STEPS_PER_DEGREE),
+  };
+  if (acc != null) fix.acc = toSteps(acc, STEPS_PER_METRE);
+  if (alt != null && isAltitude(alt)) fix.alt = toSteps(alt, STEPS_PER_METRE);
+  return fix;
+}
+
+/** Adding 0 turns -0, which is not stored, into 0. */
+const toSteps = (value: number, steps: number): number => Math.round(value * steps) / steps + 0;
+
+const GAP_MS = 30_000;
+const GAP_M = 50;
+
+/** Whether a step is so long that the way taken is unknown: it counts, as a straight line. */
+export const isGap = (ms: number, metres: number): boolean => ms > GAP_MS && metres > GAP_M;

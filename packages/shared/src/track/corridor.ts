@@ -1,0 +1,117 @@
+import type { Bounds } from "../schemas/common";
+import { isGap } from "./fixes";
+import { METRES_PER_DEGREE, metresPerDegreeEast, squaredDistanceToPiece } from "./geo";
+import type { Track } from "./types";
+
+const CELL_M = 64;
+/** More rows than there are from pole to pole. */
+const ROWS = 2 ** 19;
+/** No step of a recording is this long; one in a foreign track would fill a vast grid. */
+const LONGEST_STEP_M = 2000;
+const { floor, min, max, sqrt } = Math;
+
+/** Consecutive points of the track, and the box within reach of them. */
+interface Stretch {
+  from: number;
+  to: number;
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+/** The ground within `reachM` of a track, less its gaps, indexed by a grid in metres. */
+export class Corridor {
+  readonly bounds: Bounds;
+  /** Metres in a degree of longitude here. */
+  readonly scale: number;
+  private readonly xs: number[] = [];
+  private readonly ys: number[] = [];
+  private readonly stretches: Stretch[] = [];
+  private cells: Map<number, Stretch[]> | undefined;
+
+  constructor(
+    track: Track,
+    private readonly reachM: number,
+  ) {
+    const { xs, ys, stretches } = this;
+    const scale = (this.scale = metresPerDegreeEast(track.find((s) => s[0])?.[0]?.lat ?? 0));
+    for (const segment of track) {
+      let stretch: Stretch | undefined;
+      let [lastX, lastY, lastT, lengthM] = [NaN, NaN, NaN, 0];
+      for (const { lat, lon, t } of segment) {
+        const x = lon * scale;
+        const y = lat * METRES_PER_DEGREE;
+        const to = xs.push(x) - 1;
+        ys.push(y);
+        const stepM = sqrt((x - lastX) * (x - lastX) + (y - lastY) * (y - lastY));
+        if (stepM <= LONGEST_STEP_M && !isGap(t - lastT, stepM)) {
+          if (!stretch || lengthM > CELL_M) {
+            stretch = { from: to - 1, to, west: lastX, south: lastY, east: lastX, north: lastY };
+            stretches.push(stretch);
+            lengthM = 0;
+          }
+          stretch.to = to;
+          if (x < stretch.west) stretch.west = x;
+          if (x > stretch.east) stretch.east = x;
+          if (y < stretch.south) stretch.south = y;
+          if (y > stretch.north) stretch.north = y;
+          lengthM += stepM;
+        } else stretch = undefined;
+        lastX = x;
+        lastY = y;
+        lastT = t;
+      }
+    }
+
+    let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+    for (const stretch of stretches) {
+      west = min(west, (stretch.west -= reachM));
+      south = min(south, (stretch.south -= reachM));
+      east = max(east, (stretch.east += reachM));
+      north = max(north, (stretch.north += reachM));
+    }
+    this.bounds = [
+      west / scale,
+      south / METRES_PER_DEGREE,
+      east / scale,
+      north / METRES_PER_DEGREE,
+    ];
+  }
+
+  holds(lon: number, lat: number): boolean {
+    const x = lon * this.scale;
+    const y = lat * METRES_PER_DEGREE;
+    const stretches = (this.cells ??= this.grid()).get(
+      floor(x / CELL_M) * ROWS + floor(y / CELL_M),
+    );
+    if (!stretches) return false;
+    const { xs, ys } = this;
+    const reachSquared = this.reachM * this.reachM;
+    for (const { from, to, west, south, east, north } of stretches) {
+      if (x < west || x > east || y < south || y > north) continue;
+      for (let i = from; i < to; i++) {
+        const fromX = xs[i] ?? 0;
+        const fromY = ys[i] ?? 0;
+        const dx = (xs[i + 1] ?? 0) - fromX;
+        const dy = (ys[i + 1] ?? 0) - fromY;
+        if (squaredDistanceToPiece(x - fromX, y - fromY, dx, dy) <= reachSquared) return true;
+      }
+    }
+    return false;
+  }
+
+  private grid(): Map<number, Stretch[]> {
+    const cells = new Map<number, Stretch[]>();
+    for (const stretch of this.stretches) {
+      for (let column = floor(stretch.west / CELL_M); column * CELL_M <= stretch.east; column++) {
+        for (let row = floor(stretch.south / CELL_M); row * CELL_M <= stretch.north; row++) {
+          const cell = cells.get(column * ROWS + row);
+          if (cell) cell.push(stretch);
+          else cells.set(column * ROWS + row, [stretch]);
+        }
+      }
+    }
+    return cells;
+  }
+}
