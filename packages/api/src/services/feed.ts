@@ -41,7 +41,7 @@ const cardList = (name: string, ids: SQL) =>
 export const feedQuery = cardList("feed", feedIds);
 const personQuery = cardList("person_sessions", personIds);
 
-function pageStart(cursor: string | undefined) {
+export function pageStart(cursor: string | undefined) {
   const [time, id] = readCursor(timeAndId, cursor) ?? BEFORE_EVERYTHING;
   return { time, id };
 }
