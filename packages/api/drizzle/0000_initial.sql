@@ -17,23 +17,30 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_username_unique" UNIQUE("username")
 );
 --> statement-breakpoint
+CREATE TABLE "catalogue_loads" (
+	"source" text PRIMARY KEY NOT NULL,
+	"digest" text NOT NULL,
+	"revision" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "counties" (
+	"name" text PRIMARY KEY NOT NULL,
+	"bounds" jsonb NOT NULL,
+	"version" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "facilities" (
 	"id" text PRIMARY KEY NOT NULL,
 	"source" text NOT NULL,
+	"source_id" text NOT NULL,
+	"digest" text NOT NULL,
+	"retired" boolean DEFAULT false NOT NULL,
 	"name" text NOT NULL,
 	"town" text NOT NULL,
+	"municipality" text,
 	"county" text NOT NULL,
-	"search_text" text NOT NULL,
 	"center" geometry(Point,4326) NOT NULL,
-	"retired" boolean DEFAULT false NOT NULL
-);
---> statement-breakpoint
-CREATE TABLE "parking" (
-	"facility_id" text NOT NULL,
-	"id" text NOT NULL,
-	"name" text,
-	"location" geometry(Point,4326) NOT NULL,
-	CONSTRAINT "parking_facility_id_id_pk" PRIMARY KEY("facility_id","id")
+	"parking" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "towns" (
@@ -41,7 +48,6 @@ CREATE TABLE "towns" (
 	"source" text NOT NULL,
 	"name" text NOT NULL,
 	"county" text NOT NULL,
-	"search_text" text NOT NULL,
 	"center" geometry(Point,4326) NOT NULL,
 	"covered" boolean NOT NULL
 );
@@ -49,7 +55,11 @@ CREATE TABLE "towns" (
 CREATE TABLE "trails" (
 	"id" text PRIMARY KEY NOT NULL,
 	"source" text NOT NULL,
+	"source_id" text NOT NULL,
+	"digest" text NOT NULL,
+	"retired" boolean DEFAULT false NOT NULL,
 	"osm_id" text NOT NULL,
+	"way_ids" jsonb NOT NULL,
 	"name" text NOT NULL,
 	"facility_id" text NOT NULL,
 	"kind" text NOT NULL,
@@ -61,7 +71,6 @@ CREATE TABLE "trails" (
 	"crossings" jsonb NOT NULL,
 	"width_m" double precision,
 	"lit_track_only" boolean NOT NULL,
-	"retired" boolean DEFAULT false NOT NULL,
 	"last_groomed_at" timestamp (3) with time zone,
 	"last_technique" text
 );
@@ -193,7 +202,6 @@ CREATE TABLE "sessions" (
 );
 --> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "parking" ADD CONSTRAINT "parking_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trails" ADD CONSTRAINT "trails_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flags" ADD CONSTRAINT "flags_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flags" ADD CONSTRAINT "flags_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -223,8 +231,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_owner_id_users_id_fk" FOREIGN KE
 CREATE INDEX "tokens_by_user" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_search" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "facilities_by_county" ON "facilities" USING btree ("county");--> statement-breakpoint
-CREATE INDEX "facilities_search" ON "facilities" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "trails_by_facility" ON "trails" USING btree ("facility_id");--> statement-breakpoint
+CREATE INDEX "groomed_trails" ON "trails" USING btree ("facility_id") WHERE last_groomed_at is not null;--> statement-breakpoint
 CREATE INDEX "flags_by_session" ON "flags" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "flags_by_comment" ON "flags" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "flags_by_report" ON "flags" USING btree ("report_id");--> statement-breakpoint

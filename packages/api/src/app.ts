@@ -9,6 +9,7 @@ import { reply } from "./middleware/reply";
 import { serveWebBuild } from "./middleware/web-build";
 import { accountRoutes } from "./routes/accounts";
 import { createBinder, type BinderOptions } from "./routes/bind";
+import { catalogueRoutes } from "./routes/catalogue";
 import { openApiDocument } from "./routes/openapi";
 import { peopleRoutes } from "./routes/people";
 import { sessionRoutes } from "./routes/sessions";
@@ -38,6 +39,7 @@ export function createApp({
 
   bind("health", (visitor) => checkHealth(visitor, samples));
   accountRoutes(bind);
+  catalogueRoutes(bind);
   sessionRoutes(bind);
   peopleRoutes(bind);
 

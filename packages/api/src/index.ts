@@ -4,3 +4,4 @@ export { runCommand } from "./cli/operator";
 export { readConfig } from "./config";
 export { openMemoryDatabase } from "./db/embedded";
 export { openDatabase } from "./db/open";
+export { loadCatalogue } from "./services/catalogue/load";

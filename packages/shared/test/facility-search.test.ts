@@ -23,8 +23,9 @@ const search = createFacilitySearch({
   towns: [
     { name: "Malmö", county: "Skåne län", covered: false },
     { name: "Lund", county: "Skåne län", covered: false },
-    { name: "Mala", county: "Skåne län", covered: false },
     { name: "Malå", county: "Västerbottens län", covered: true },
+    { name: "Lund", county: "Gävleborgs län", covered: true },
+    { name: "Mala", county: "Skåne län", covered: false },
   ],
 });
 const names = (query) => search(query).items.map(({ name }) => name);

@@ -2,6 +2,7 @@ import { parseArgs } from "node:util";
 import { createApp } from "../app";
 import { readConfig } from "../config";
 import { openDatabase } from "../db/open";
+import { loadStarter } from "../services/catalogue/starter";
 import { runMain } from "./main";
 import { acceptCommands } from "./operator";
 
@@ -16,6 +17,7 @@ await runMain(async () => {
   });
   const config = readConfig(process.env, options);
   const { db, close } = await openDatabase(config);
+  await loadStarter(db);
 
   const app = createApp({ ...config, db, webDir: options.web });
   const closeChannel = config.databaseUrl ? undefined : await acceptCommands(db, config.dataDir);

@@ -1,4 +1,6 @@
 import type { HonoRequest } from "hono";
+import { promisify } from "node:util";
+import zlib from "node:zlib";
 
 /** Smaller replies fit in one packet anyway. */
 const COMPRESS_FROM_CHARS = 1024;
@@ -43,7 +45,37 @@ function streamed(request: HonoRequest, status: number, { pieces }: JsonStream):
     : new Response(bytes, { status, headers: JSON_HEADERS });
 }
 
+/** A large public reply, encoded once and sent many times. */
+export class PreparedReply<Value> {
+  /** Lets a route hold the value to its endpoint's type. */
+  declare readonly value: Value;
+
+  private constructor(
+    private readonly json: Buffer<ArrayBuffer>,
+    private readonly gzipped: Buffer<ArrayBuffer>,
+    private readonly etag: string,
+  ) {}
+
+  static async of<Value>(value: Value): Promise<PreparedReply<Value>> {
+    const json = Buffer.from(JSON.stringify(value));
+    const etag = `"${Bun.SHA256.hash(json, "base64url")}"`;
+    return new PreparedReply(json, await promisify(zlib.gzip)(json), etag);
+  }
+
+  answer(request: HonoRequest): Response {
+    // Weak, because the plain and the compressed bytes share it.
+    const caching = { ETag: `W/${this.etag}`, "Cache-Control": "no-cache" };
+    if (request.header("If-None-Match")?.includes(this.etag)) {
+      return new Response(null, { status: 304, headers: { ...JSON_HEADERS, ...caching } });
+    }
+    return acceptsGzip(request)
+      ? new Response(this.gzipped, { headers: { ...GZIP_HEADERS, ...caching } })
+      : new Response(this.json, { headers: { ...JSON_HEADERS, ...caching } });
+  }
+}
+
 export function reply(request: HonoRequest, status: number, value: unknown): Response {
+  if (value instanceof PreparedReply) return value.answer(request);
   if (status === 204) return new Response(null, { status, headers: HEADERS });
   if (value instanceof JsonStream) return streamed(request, status, value);
   const text = JSON.stringify(value);

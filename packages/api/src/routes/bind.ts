@@ -12,7 +12,7 @@ import type { Database } from "../db/database";
 import { senderAddress, type Connection } from "../middleware/address";
 import { authenticate } from "../middleware/auth";
 import { limitBody, readJson } from "../middleware/body";
-import { reply, type JsonStream } from "../middleware/reply";
+import { reply, type JsonStream, type PreparedReply } from "../middleware/reply";
 import { Throttle } from "../middleware/throttle";
 import type { Member, Visitor } from "../services/context";
 import { validate } from "../validate";
@@ -26,7 +26,7 @@ export type Bind = <Name extends EndpointName>(
   handle: (
     caller: CallerOf<Name>,
     input: ValidInputOf<Name>,
-  ) => Promise<ReplyOf<Name> | JsonStream>,
+  ) => Promise<ReplyOf<Name> | JsonStream | PreparedReply<ReplyOf<Name>>>,
 ) => void;
 
 export interface BinderOptions {

@@ -5,7 +5,7 @@ import { foldForSearch } from "./text";
 export interface Searchable {
   facilities: Facility[];
   trails: Pick<MappedTrail, "facilityId" | "name">[];
-  /** Without them, no search is "not covered". */
+  /** Largest first. Without them, no search is "not covered". */
   towns?: Pick<Town, "name" | "county" | "covered">[];
 }
 
@@ -58,12 +58,13 @@ function bestOf(matches: Entry[], phrase: string): Facility[] {
   return byRank.flat().slice(0, LIMITS.facilityResults);
 }
 
-/** Whether each town and county name is covered. A name that is both counts as covered. */
+/** Whether each town and county name is covered. Of namesakes, the first one listed decides. */
 function indexCoverage({ towns = [] }: Searchable): Map<string, boolean> {
+  const covered = new Set(towns.filter((town) => town.covered).map(({ county }) => county));
   const coverage = new Map<string, boolean>();
-  for (const { name, county, covered } of towns) {
+  for (const { name, county } of towns) {
     for (const key of [toWords(name), toWords(county)]) {
-      coverage.set(key, covered || (coverage.get(key) ?? false));
+      if (!coverage.has(key)) coverage.set(key, covered.has(county));
     }
   }
   return coverage;
