@@ -2,6 +2,7 @@ import { parseArgs } from "node:util";
 import { createApp } from "../app";
 import { readConfig } from "../config";
 import { openDatabase } from "../db/open";
+import { seedSamples } from "../samples/seed";
 import { loadStarter } from "../services/catalogue/starter";
 import { runMain } from "./main";
 import { acceptCommands } from "./operator";
@@ -18,8 +19,9 @@ await runMain(async () => {
   const config = readConfig(process.env, options);
   const { db, close } = await openDatabase(config);
   await loadStarter(db);
+  const samples = options.samples ? await seedSamples({ db, now: new Date() }) : undefined;
 
-  const app = createApp({ ...config, db, webDir: options.web });
+  const app = createApp({ ...config, db, samples, webDir: options.web });
   const closeChannel = config.databaseUrl ? undefined : await acceptCommands(db, config.dataDir);
   const server = Bun.serve({
     hostname: config.host,

@@ -88,6 +88,7 @@ const activityQuery = preparedQuery((db) => {
     .innerJoin(users, eq(users.id, sql`event.actor_id`))
     .leftJoin(sessions, eq(sessions.id, sql`event.session_id`))
     .orderBy(desc(sql`event.created_at`), desc(sql`event.id`))
+    .limit(ROWS_TO_FETCH)
     .prepare("activity");
 });
 
