@@ -13,7 +13,7 @@ interface LineLook {
 export const TRAIL_LINES: Record<TrailTone, LineLook> = {
   fresh: { colour: "#22e06b", width: 4, dash: [], rank: 3 },
   recent: { colour: "#ffc629", width: 4, dash: [12, 5], rank: 2 },
-  stale: { colour: "#dbe4f0", width: 3, dash: [3, 4], rank: 0 },
+  stale: { colour: "#cbd9ea", width: 4, dash: [4, 3], rank: 0 },
   rollerski: { colour: "#d8a6ff", width: 4, dash: [14, 3, 3, 3], rank: 1 },
 };
 
@@ -32,6 +32,7 @@ export const GROUND_COLOURS = {
     ground: "#f7f9fb",
     abroad: "#e9edf1",
     water: "#c3dcee",
+    roughWater: "#e0edf6",
     forest: "#e1eee4",
     majorRoad: "#b9c1cd",
     minorRoad: "#d3d9e1",
@@ -42,9 +43,10 @@ export const GROUND_COLOURS = {
   },
   dark: {
     ground: "#111418",
-    abroad: "#1a1d22",
+    abroad: "#1d2127",
     water: "#142c42",
-    forest: "#14211b",
+    roughWater: "#13202e",
+    forest: "#141d1a",
     majorRoad: "#3d4551",
     minorRoad: "#2a303a",
     path: "#444d5b",

@@ -15,13 +15,14 @@ export interface Scene {
   follow: boolean;
 }
 
-export type HostMessage =
+export type Instruction =
   | { type: "scene"; changes: Partial<Scene> }
   | { type: "trails"; put: MapTrail[]; remove: string[] }
   | { type: "extendTrace"; points: readonly Position[]; startsSegment: boolean }
-  | { type: "resetTrace"; segments: readonly Position[][] }
-  /** `base64` is null when the read failed. */
-  | { type: "bytes"; id: number; base64: string | null };
+  | { type: "resetTrace"; segments: readonly Position[][] };
+
+/** `base64` is null when the read failed. */
+export type HostMessage = Instruction | { type: "bytes"; id: number; base64: string | null };
 
 export type PageMessage =
   | { type: "ready" }
@@ -30,5 +31,5 @@ export type PageMessage =
   | { type: "parkingPressed"; id: string }
   | { type: "followEnded" }
   | { type: "moved"; camera: Camera }
-  /** The map is at rest, and all that the page has received is on screen. */
-  | { type: "drawn"; camera: Camera };
+  /** The map is at rest, and shows the first `obeyed` instructions since "ready". */
+  | { type: "drawn"; camera: Camera; obeyed: number };

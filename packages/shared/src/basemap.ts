@@ -1,4 +1,7 @@
 // What the tile builders write and the map page reads.
+import type { Bounds } from "./schemas/common";
+
+export const SWEDEN_BOUNDS: Bounds = [10.9, 55.3, 24.2, 69.1];
 
 /** In painting order. `sea` covers a whole tile and `land` lies on it; with neither, all is ground. */
 export const BASEMAP_LAYERS = [

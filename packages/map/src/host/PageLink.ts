@@ -28,6 +28,7 @@ const isSameTrail = (a: MapTrail, b: MapTrail) =>
 export class PageLink {
   private isReady = false;
   private starts = 0;
+  private instructed = 0;
   private scene: Partial<Scene> = {};
   private trails = new Map<string, MapTrail>();
   private liveTrace: Position[][] = [];
@@ -95,7 +96,7 @@ export class PageLink {
         this.lastView = { center: message.camera.center, zoom: message.camera.zoom };
         return handlers.onViewChange?.(message.camera);
       case "drawn":
-        return handlers.onDrawn?.();
+        return message.obeyed >= this.instructed ? handlers.onDrawn?.() : undefined;
     }
   }
 
@@ -107,6 +108,7 @@ export class PageLink {
   private sendEverything(): void {
     this.isReady = true;
     this.starts++;
+    this.instructed = 0;
     this.send({ type: "scene", changes: { ...this.scene, view: this.lastView } });
     this.send({ type: "trails", put: [...this.trails.values()], remove: [] });
     this.send({ type: "resetTrace", segments: this.liveTrace });
@@ -123,6 +125,8 @@ export class PageLink {
   }
 
   private send(message: HostMessage): void {
-    if (this.isReady) this.post(JSON.stringify(message));
+    if (!this.isReady) return;
+    if (message.type !== "bytes") this.instructed++;
+    this.post(JSON.stringify(message));
   }
 }

@@ -1,6 +1,13 @@
 import type { Position } from "@ski/shared";
 import { useImperativeHandle, useLayoutEffect, useRef, useState, type Ref } from "react";
-import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  ActivityIndicator,
+  StyleSheet,
+  Text,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { GROUND_COLOURS } from "../look";
 import type { Scene } from "../messages";
 import type { MapTrail, MapView } from "../types";
@@ -114,6 +121,13 @@ export function TrailMap({
           onDied={restart}
         />
       </View>
+      {!hasDrawn && (
+        <ActivityIndicator
+          aria-hidden
+          color={colours.placeName}
+          style={[StyleSheet.absoluteFill, styles.untouchable]}
+        />
+      )}
       <Text
         maxFontSizeMultiplier={1.4}
         style={[

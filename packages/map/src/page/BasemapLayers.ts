@@ -7,6 +7,9 @@ import type { Scheme } from "../types";
 import { font, haloedText, level, zoomAt } from "./drawing";
 import { basemapSource } from "./tiles";
 
+/** The coast is right to a few hundred metres only, so from here in it is just hinted at. */
+const ROUGH_COAST_ZOOM = 12.5;
+
 function groundStyle(scheme: Scheme): StyleFunction {
   const colours = GROUND_COLOURS[scheme];
   const area = (layer: BasemapLayer, color: string) =>
@@ -22,6 +25,7 @@ function groundStyle(scheme: Scheme): StyleFunction {
   };
 
   const sea = area("sea", colours.water);
+  const roughSea = area("sea", colours.roughWater);
   const home = area("land", colours.ground);
   const abroad = area("land", colours.abroad);
   const forest = area("forest", colours.forest);
@@ -37,7 +41,7 @@ function groundStyle(scheme: Scheme): StyleFunction {
   return (feature, resolution) => {
     switch (feature.get("layer") as BasemapLayer) {
       case "sea":
-        return sea;
+        return zoomAt(resolution) < ROUGH_COAST_ZOOM ? sea : roughSea;
       case "land":
         return feature.get("abroad") ? abroad : home;
       case "forest":
@@ -60,7 +64,10 @@ function placeStyle(scheme: Scheme): StyleFunction {
       text: haloedText(scheme, GROUND_COLOURS[scheme].placeName, {
         font: font(weight, size),
         padding: [8, 10, 8, 10],
+        // Clear of the pins of the town's own trails.
+        offsetY: -14,
       }),
+      zIndex: size,
     });
   const [city, town, village] = [named(600, 14), named(500, 13), named(400, 12)];
   return (feature) => {

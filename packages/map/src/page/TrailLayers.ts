@@ -1,6 +1,6 @@
-import type { Coordinate } from "ol/coordinate";
+import { squaredDistance, type Coordinate } from "ol/coordinate";
 import Feature from "ol/Feature";
-import { MultiLineString, Point } from "ol/geom";
+import { MultiLineString, Point, type Geometry } from "ol/geom";
 import VectorLayer from "ol/layer/Vector";
 import VectorImageLayer from "ol/layer/VectorImage";
 import Cluster from "ol/source/Cluster";
@@ -13,7 +13,7 @@ import { lineStyle, nameStyle, pinStyle, toneOf } from "./trailStyles";
 
 /** Further out than this a loop is a speck, and every trail is a pin. */
 const LINES_FROM_ZOOM = 10.5;
-const NAMES_FROM_ZOOM = 11.5;
+const NAMES_FROM_ZOOM = 12;
 const PIN_SPACING_PX = 18;
 
 const rankOf = (feature: Feature) => TRAIL_LINES[toneOf(feature)].rank;
@@ -32,6 +32,7 @@ export class TrailLayers {
   private readonly lines = new VectorSource();
   private readonly allPins = new VectorSource();
   private readonly linelessPins = new VectorSource();
+  private readonly names = new VectorSource();
 
   private readonly lineLayer = new VectorImageLayer({
     source: this.lines,
@@ -44,7 +45,7 @@ export class TrailLayers {
     pinLayer(this.linelessPins, { minZoom: LINES_FROM_ZOOM }),
   ];
   private readonly nameLayer = new VectorLayer({
-    source: this.allPins,
+    source: this.names,
     declutter: true,
     minZoom: NAMES_FROM_ZOOM,
     zIndex: level("trailNames"),
@@ -59,9 +60,12 @@ export class TrailLayers {
 
   update(put: MapTrail[], remove: string[]): void {
     const stale = [...remove, ...put.map((trail) => trail.id)];
-    replace(this.lines, stale, put.flatMap(lineOf));
+    const lines = put.flatMap(lineOf);
+    const lineless = put.filter((trail) => !trail.geometry).map(pinOf);
+    replace(this.lines, stale, lines);
     replace(this.allPins, stale, put.map(pinOf));
-    replace(this.linelessPins, stale, put.filter((trail) => !trail.geometry).map(pinOf));
+    replace(this.linelessPins, stale, lineless);
+    replace(this.names, stale, [...lines.map(nameOf), ...lineless]);
   }
 
   hits(at: Coordinate, reach: number, zoom: number): Hit[] {
@@ -75,17 +79,33 @@ function replace(source: VectorSource, ids: string[], features: Feature[]): void
   source.addFeatures(features);
 }
 
-function featureOf({ id, tone, label }: MapTrail, geometry: Point | MultiLineString): Feature {
-  const feature = new Feature({ geometry, tone, label });
+function featureOf<Shape extends Geometry>({ id, tone, label }: MapTrail, geometry: Shape) {
+  const feature = new Feature<Shape>({ geometry, tone, label });
   feature.setId(id);
   return feature;
 }
 
 const pinOf = (trail: MapTrail) => featureOf(trail, new Point(project(trail.location.coordinates)));
 
-function lineOf(trail: MapTrail): Feature[] {
+function lineOf(trail: MapTrail): Feature<MultiLineString>[] {
   const { geometry } = trail;
   if (!geometry) return [];
   const parts = geometry.type === "LineString" ? [geometry.coordinates] : geometry.coordinates;
   return [featureOf(trail, new MultiLineString(parts.map((part) => part.map(project))))];
+}
+
+/** Loops share their start, so each is named where it lies furthest from both its ends. */
+function nameOf(line: Feature<MultiLineString>): Feature {
+  const points = line.getGeometry()!.getCoordinates().flat();
+  const [first, last] = [points[0]!, points[points.length - 1]!];
+  const remoteness = (point: Coordinate) =>
+    Math.min(squaredDistance(point, first), squaredDistance(point, last));
+  const anchor = points.reduce((a, b) => (remoteness(b) > remoteness(a) ? b : a));
+  const name = new Feature({
+    geometry: new Point(anchor),
+    label: line.get("label"),
+    isAbove: anchor[1]! > first[1]!,
+  });
+  name.setId(line.getId());
+  return name;
 }

@@ -1,10 +1,11 @@
 import type { Bounds, Position } from "@ski/shared";
+import { SWEDEN_BOUNDS } from "@ski/shared/basemap";
 import type OlMap from "ol/Map";
 import { toLonLat, transformExtent } from "ol/proj";
 import type { Camera, Insets, MapView } from "../types";
 import { project } from "./drawing";
 
-const SWEDEN: MapView = { bounds: [10.9, 55.3, 24.2, 69.1], padding: 12 };
+const SWEDEN: MapView = { bounds: SWEDEN_BOUNDS, padding: 12 };
 const DEFAULT_PADDING = 28;
 /** Fitting a single point or a few steps stops here. */
 const CLOSEST_FIT_ZOOM = 16;

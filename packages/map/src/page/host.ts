@@ -1,5 +1,5 @@
 import { toUint8Array } from "js-base64";
-import type { HostMessage, PageMessage } from "../messages";
+import type { HostMessage, Instruction, PageMessage } from "../messages";
 
 declare global {
   interface Window {
@@ -26,8 +26,6 @@ export async function readBytes(offset: number, length: number): Promise<ArrayBu
   if (base64 === null) throw new Error("The host could not read the basemap.");
   return new Uint8Array(toUint8Array(base64)).buffer;
 }
-
-export type Instruction = Exclude<HostMessage, { type: "bytes" }>;
 
 export function listenToHost(obey: (instruction: Instruction) => void): void {
   const hear = ({ source, data }: MessageEvent<string>) => {

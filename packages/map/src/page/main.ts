@@ -2,11 +2,12 @@ import type { Coordinate } from "ol/coordinate";
 import { defaults as defaultInteractions } from "ol/interaction/defaults";
 import OlMap from "ol/Map";
 import View from "ol/View";
-import type { Scene } from "../messages";
+import type { Instruction, Scene } from "../messages";
 import { BasemapLayers } from "./BasemapLayers";
-import { listenToHost, tellHost, type Instruction } from "./host";
+import { listenToHost, tellHost } from "./host";
 import { MarkLayers } from "./MarkLayers";
 import { nearestFirst } from "./nearest";
+import { ScaleBar } from "./ScaleBar";
 import { TraceLayers } from "./TraceLayers";
 import { TrailLayers } from "./TrailLayers";
 import { Viewpoint } from "./Viewpoint";
@@ -21,9 +22,10 @@ const basemap = new BasemapLayers();
 const trails = new TrailLayers();
 const traces = new TraceLayers();
 const marks = new MarkLayers();
+const scaleBar = new ScaleBar();
 
 const map = new OlMap({
-  controls: [],
+  controls: [scaleBar],
   interactions: defaultInteractions({ altShiftDragRotate: false, pinchRotate: false }),
   layers: [basemap, trails, traces, marks].flatMap((part) => [...part.layers]),
   moveTolerance: FINGER_SLIDE_PX,
@@ -36,12 +38,12 @@ const viewpoint = new Viewpoint(map, () => tellHost({ type: "followEnded" }));
 function changeScene(changes: Partial<Scene>): void {
   const { scheme, insets, parking, crossings, trace, hiddenTrace, position, view, follow } =
     changes;
-  if (scheme) for (const part of [basemap, trails, traces]) part.paint(scheme);
+  if (scheme) for (const part of [basemap, trails, traces, scaleBar]) part.paint(scheme);
   if (parking) marks.setParking(parking);
   if (crossings) marks.setCrossings(crossings);
   if (trace) traces.setFinished(trace);
   if (hiddenTrace) traces.setHidden(hiddenTrace);
-  if (insets) viewpoint.setInsets(insets);
+  if (insets) for (const part of [viewpoint, scaleBar]) part.setInsets(insets);
   if (view !== undefined) viewpoint.setView(view);
   if (follow !== undefined) viewpoint.setFollow(follow);
   if (position !== undefined) {
@@ -82,13 +84,23 @@ function press(at: Coordinate): void {
 
 map.on("singleclick", (event) => press(event.coordinate));
 map.on("moveend", () => tellHost({ type: "moved", camera: viewpoint.camera() }));
+
+let obeyed = 0;
+let frames = 0;
+map.on("postrender", () => void frames++);
 map.on("rendercomplete", () => {
   const view = map.getView();
   if (view.getAnimating() || view.getInteracting()) return;
-  tellHost({ type: "drawn", camera: viewpoint.camera() });
+  // This also fires when the last tile has loaded but waits for the next frame to be drawn.
+  const then = { frames, obeyed };
+  requestAnimationFrame(() => {
+    if (frames !== then.frames || obeyed !== then.obeyed) return;
+    tellHost({ type: "drawn", camera: viewpoint.camera(), obeyed });
+  });
 });
 
 listenToHost((instruction) => {
   obey(instruction);
+  obeyed++;
   map.render();
 });

@@ -1,9 +1,9 @@
 import type { FeatureLike } from "ol/Feature";
-import { Fill, RegularShape, Stroke, Style } from "ol/style";
+import { Circle, Fill, RegularShape, Stroke, Style } from "ol/style";
 import type { StyleFunction } from "ol/style/Style";
 import { GROUND_COLOURS, TRAIL_CASING, TRAIL_LINES } from "../look";
 import type { Scheme, TrailTone } from "../types";
-import { dot, font, haloedText, zoomAt } from "./drawing";
+import { font, haloedText, zoomAt } from "./drawing";
 
 export const toneOf = (feature: FeatureLike): TrailTone => feature.get("tone");
 
@@ -36,34 +36,45 @@ export function lineStyle(scheme: Scheme): StyleFunction {
   return (feature, resolution) => (zoomAt(resolution) < FULL_WIDTH_ZOOM ? thin : full)(feature);
 }
 
+/** Further out than this, full-size pins would hide the country. */
+const FULL_PIN_ZOOM = 7;
+
 /** Pins differ in shape and size as well as in colour. */
 export function pinStyle(scheme: Scheme): StyleFunction {
-  const rim = TRAIL_CASING[scheme].colour;
-  return perTone((tone) => {
-    const { colour, rank } = TRAIL_LINES[tone];
-    const image =
-      tone === "recent"
-        ? new RegularShape({
-            points: 4,
-            radius: 9,
-            fill: new Fill({ color: colour }),
-            stroke: new Stroke({ color: rim, width: 2.5 }),
-          })
-        : dot(tone === "stale" ? 5.5 : 8, colour, rim, 2.5);
-    return new Style({ image, zIndex: rank });
-  });
+  const scaled = (scale: number) =>
+    perTone((tone) => {
+      const { colour, rank } = TRAIL_LINES[tone];
+      const paint = {
+        fill: new Fill({ color: colour }),
+        stroke: new Stroke({ color: TRAIL_CASING[scheme].colour, width: 2.5 * scale }),
+      };
+      const image =
+        tone === "recent"
+          ? new RegularShape({ points: 4, radius: 9 * scale, ...paint })
+          : new Circle({ radius: (tone === "stale" ? 6 : 8) * scale, ...paint });
+      return new Style({ image, zIndex: rank });
+    });
+  const [small, full] = [scaled(0.65), scaled(1)];
+  return (feature, resolution) => (zoomAt(resolution) < FULL_PIN_ZOOM ? small : full)(feature);
 }
 
+/** Breaks at spaces into lines of about 20 characters. */
+const wrapped = (label: string) => label.replace(/(.{1,20}|\S+)(?:\s+|$)/g, "$1\n").trimEnd();
+
 export function nameStyle(scheme: Scheme): StyleFunction {
-  const text = haloedText(scheme, GROUND_COLOURS[scheme].text, {
-    font: font(600, 13),
-    textBaseline: "top",
-    offsetY: 12,
-    padding: [3, 6, 3, 6],
-  });
-  const style = new Style({ text });
+  const placed = (textBaseline: CanvasTextBaseline, offsetY: number) =>
+    new Style({
+      text: haloedText(scheme, GROUND_COLOURS[scheme].text, {
+        font: font(600, 13),
+        padding: [3, 6, 3, 6],
+        textBaseline,
+        offsetY,
+      }),
+    });
+  const [above, below] = [placed("bottom", -8), placed("top", 12)];
   return (feature) => {
-    text.setText(feature.get("label"));
+    const style = feature.get("isAbove") ? above : below;
+    style.getText()!.setText(wrapped(feature.get("label")));
     return style;
   };
 }
