@@ -101,7 +101,21 @@ function routeDraft({ id, tags, ways }: Relation, kind: Mode, extract: Extract):
 const piecesOfAll = (ways: Way[], { nodes }: Extract) =>
   ways.flatMap((way) => piecesOf(way, nodes));
 
-const atLeast = (metres: number) => (draft: Draft) => (draft.lengthM ?? 0) >= metres;
+/** A stub is no trail of its own: it joins a network that it touches, or is left out. */
+function absorbStubs(networks: Piece[][]): Piece[][] {
+  const nodesOf = (pieces: Piece[]) => pieces.flatMap(({ stops }) => stops.map(({ id }) => id));
+  const { stubs = [], kept = [] } = Object.groupBy(networks, (network) =>
+    totalM(network) < MIN_LENGTH_M.looseSki ? "stubs" : "kept",
+  );
+  const networkAt = new Map(kept.flatMap((network) => nodesOf(network).map((id) => [id, network])));
+  for (const stub of stubs) {
+    nodesOf(stub)
+      .map((id) => networkAt.get(id))
+      .find(Boolean)
+      ?.push(...stub);
+  }
+  return kept;
+}
 
 /** Route relations as drafts, and a way to ask for the ways that no such route has taken. */
 function routesFirst(extract: Extract, kind: Mode, isRoute: (tags: Tags) => boolean) {
@@ -121,10 +135,11 @@ function routesFirst(extract: Extract, kind: Mode, isRoute: (tags: Tags) => bool
 function skiDrafts(extract: Extract): Draft[] {
   const { routes, piecesWhere } = routesFirst(extract, "ski", tagged.isNordic);
   const byNameAndNetwork = (pieces: Piece[]) =>
-    [...Map.groupBy(pieces, ({ way }) => tagged.nameOf(way.tags)?.toLowerCase()).values()]
-      .flatMap(connectedNetworks)
-      .flatMap((network) => draftOf(joinStraightOn(network), "ski", extract))
-      .filter(atLeast(MIN_LENGTH_M.looseSki));
+    absorbStubs(
+      [
+        ...Map.groupBy(pieces, ({ way }) => tagged.nameOf(way.tags)?.toLowerCase()).values(),
+      ].flatMap(connectedNetworks),
+    ).flatMap((network) => draftOf(joinStraightOn(network), "ski", extract));
 
   const lit = piecesWhere((tags) => tagged.isLitTrack(tags) && !tagged.isNordic(tags));
   return [
