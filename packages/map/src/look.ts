@@ -22,6 +22,8 @@ export const TRAIL_CASING: Record<Scheme, { colour: string; width: number }> = {
   dark: { colour: "#334155", width: 7 },
 };
 
+export const TRACE_WIDTHS = { line: 4, casing: 7 };
+
 export const TRACE_COLOURS = {
   light: { trace: "#e03e0b", hiddenTrace: "#8391a5" },
   dark: { trace: "#ff7a3d", hiddenTrace: "#76849a" },

@@ -1,17 +1,15 @@
 import type { Position } from "@ski/shared";
-import type { Coordinate } from "ol/coordinate";
 import Feature from "ol/Feature";
 import { LineString, Point } from "ol/geom";
 import VectorLayer from "ol/layer/Vector";
 import VectorImageLayer from "ol/layer/VectorImage";
 import VectorSource from "ol/source/Vector";
 import { Fill, RegularShape, Stroke, Style } from "ol/style";
-import { GROUND_COLOURS, TRACE_COLOURS } from "../look";
+import type { Options as StrokeOptions } from "ol/style/Stroke";
+import { GROUND_COLOURS, TRACE_COLOURS, TRACE_WIDTHS } from "../look";
 import type { Scheme } from "../types";
 import { dot, level, PICTURE_RATIO, project } from "./drawing";
-
-/** A fix redraws at most this many points; older ones lie still in a kept picture. */
-const TAIL_POINTS = 240;
+import { LiveTrace } from "./LiveTrace";
 
 const START = new Style({ image: dot(8, "#15803d", "#ffffff", 3) });
 const FINISH = new Style({
@@ -25,13 +23,11 @@ const FINISH = new Style({
   zIndex: 1,
 });
 
-const lineFeature = (points: Coordinate[]) => new Feature(new LineString(points));
-
-function setLines(source: VectorSource, segments: readonly Position[][]): void {
-  source.clear(true);
-  source.addFeatures(
-    segments.filter(({ length }) => length > 1).map((part) => lineFeature(part.map(project))),
-  );
+function setLines(layer: VectorImageLayer, segments: readonly Position[][]): void {
+  const lines = segments
+    .filter(({ length }) => length > 1)
+    .map((segment) => new Feature(new LineString(segment.map(project))));
+  layer.setSource(lines.length > 0 ? new VectorSource({ features: lines }) : null);
 }
 
 function endMark(position: Position, style: Style): Feature {
@@ -40,44 +36,35 @@ function endMark(position: Position, style: Style): Feature {
   return mark;
 }
 
-const pictureLayer = (source: VectorSource, zIndex: number) =>
-  new VectorImageLayer({ source, zIndex, imageRatio: PICTURE_RATIO });
+const pictureLayer = (zIndex: number) =>
+  new VectorImageLayer({ zIndex, imageRatio: PICTURE_RATIO });
 
 /** A finished session's trace, the part of it that is hidden from others, and the live trace. */
 export class TraceLayers {
-  private readonly hidden = new VectorSource();
-  private readonly finished = new VectorSource();
+  private readonly hidden = pictureLayer(level("hiddenTrace"));
+  private readonly finished = pictureLayer(level("trace"));
+  private readonly live = new LiveTrace();
   private readonly ends = new VectorSource();
-  private readonly settled = new VectorSource();
   private readonly liveStart = new VectorSource();
-  private readonly tail = new VectorSource();
-  private tailPoints: Coordinate[] = [];
 
-  private readonly hiddenLayer = pictureLayer(this.hidden, level("hiddenTrace"));
-  private readonly traceLayers = [
-    pictureLayer(this.finished, level("trace")),
-    pictureLayer(this.settled, level("trace")),
-    new VectorLayer({ source: this.tail, zIndex: level("trace") }),
-  ];
   readonly layers = [
-    this.hiddenLayer,
-    ...this.traceLayers,
+    this.hidden,
+    this.finished,
+    this.live.layer,
     new VectorLayer({ source: this.ends, zIndex: level("traceEnds") }),
     new VectorLayer({ source: this.liveStart, zIndex: level("traceEnds") }),
   ];
 
   paint(scheme: Scheme): void {
     const { trace, hiddenTrace } = TRACE_COLOURS[scheme];
-    this.hiddenLayer.setStyle(
-      new Style({ stroke: new Stroke({ color: hiddenTrace, width: 3, lineDash: [1, 6] }) }),
-    );
-    // Butt ends keep the casing of one piece from cutting into the piece before it.
-    const casing = new Stroke({ color: GROUND_COLOURS[scheme].halo, width: 7, lineCap: "butt" });
-    const cased = [
-      new Style({ stroke: casing }),
-      new Style({ stroke: new Stroke({ color: trace, width: 4 }), zIndex: 1 }),
-    ];
-    for (const layer of this.traceLayers) layer.setStyle(cased);
+    const line = (options: StrokeOptions, zIndex = 0) =>
+      new Style({ stroke: new Stroke(options), zIndex });
+    this.hidden.setStyle(line({ color: hiddenTrace, width: 3, lineDash: [1, 6] }));
+    this.finished.setStyle([
+      line({ color: GROUND_COLOURS[scheme].halo, width: TRACE_WIDTHS.casing }),
+      line({ color: trace, width: TRACE_WIDTHS.line }, 1),
+    ]);
+    this.live.paint(scheme);
   }
 
   setHidden(segments: readonly Position[][]): void {
@@ -93,24 +80,13 @@ export class TraceLayers {
   }
 
   extendLive(points: readonly Position[], startsSegment: boolean): void {
-    if (points[0] && this.liveStart.isEmpty()) this.liveStart.addFeature(endMark(points[0], START));
-    if (startsSegment) this.settleTail([]);
-    for (const point of points) {
-      const coordinate = project(point);
-      if (this.tailPoints.push(coordinate) >= TAIL_POINTS) this.settleTail([coordinate]);
-    }
-    this.tail.clear();
-    if (this.tailPoints.length > 1) this.tail.addFeature(lineFeature(this.tailPoints));
+    if (points[0] && this.live.isEmpty) this.liveStart.addFeature(endMark(points[0], START));
+    this.live.extend(points.map(project), startsSegment);
   }
 
   resetLive(segments: readonly Position[][]): void {
-    for (const source of [this.settled, this.tail, this.liveStart]) source.clear();
-    this.tailPoints = [];
+    this.live.clear();
+    this.liveStart.clear();
     for (const segment of segments) this.extendLive(segment, true);
-  }
-
-  private settleTail(nextTail: Coordinate[]): void {
-    if (this.tailPoints.length > 1) this.settled.addFeature(lineFeature(this.tailPoints));
-    this.tailPoints = nextTail;
   }
 }

@@ -36,6 +36,7 @@ export class TrailLayers {
 
   private readonly lineLayer = new VectorImageLayer({
     source: this.lines,
+    visible: false,
     imageRatio: PICTURE_RATIO,
     minZoom: LINES_FROM_ZOOM,
     zIndex: level("trailLines"),
@@ -63,6 +64,8 @@ export class TrailLayers {
     const lines = put.flatMap(lineOf);
     const lineless = put.filter((trail) => !trail.geometry).map(pinOf);
     replace(this.lines, stale, lines);
+    // Even an empty picture would be redrawn with every fix that the map follows.
+    this.lineLayer.setVisible(!this.lines.isEmpty());
     replace(this.allPins, stale, put.map(pinOf));
     replace(this.linelessPins, stale, lineless);
     replace(this.names, stale, [...lines.map(nameOf), ...lineless]);

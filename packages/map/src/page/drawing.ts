@@ -28,6 +28,9 @@ export const project = (position: Position): Coordinate => fromLonLat(position);
 const WORLD_RESOLUTION = 156543.03392804097;
 export const zoomAt = (resolution: number): number => Math.log2(WORLD_RESOLUTION / resolution);
 
+/** A third device pixel more than doubles the drawing, and shows no more. */
+export const PIXEL_RATIO = window.devicePixelRatio > 1 ? 2 : 1;
+
 /** Pictures that layers keep are this much wider than the screen, so that a pan only moves them. */
 export const PICTURE_RATIO = 1.6;
 

@@ -4,6 +4,7 @@ import OlMap from "ol/Map";
 import View from "ol/View";
 import type { Instruction, Scene } from "../messages";
 import { BasemapLayers } from "./BasemapLayers";
+import { PIXEL_RATIO } from "./drawing";
 import { listenToHost, tellHost } from "./host";
 import { MarkLayers } from "./MarkLayers";
 import { nearestFirst } from "./nearest";
@@ -29,8 +30,7 @@ const map = new OlMap({
   interactions: defaultInteractions({ altShiftDragRotate: false, pinchRotate: false }),
   layers: [basemap, trails, traces, marks].flatMap((part) => [...part.layers]),
   moveTolerance: FINGER_SLIDE_PX,
-  // A third device pixel more than doubles the drawing, and shows no more.
-  pixelRatio: Math.min(window.devicePixelRatio, 2),
+  pixelRatio: PIXEL_RATIO,
   view: new View({ center: [0, 0], zoom: 2, minZoom: 2, maxZoom: 18, enableRotation: false }),
 });
 const viewpoint = new Viewpoint(map, () => tellHost({ type: "followEnded" }));
