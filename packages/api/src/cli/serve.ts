@@ -39,6 +39,7 @@ await runMain(async () => {
   console.log(`Listening on ${server.url.origin}, with ${storage}`);
 
   await stopRequested;
+  console.log("Stopping");
   const drained = Promise.all([server.stop(), closeChannel?.()]);
   await Promise.race([drained, Bun.sleep(SHUTDOWN_GRACE_MS)]);
   await close();

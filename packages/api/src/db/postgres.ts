@@ -17,7 +17,9 @@ const ignoreLostConnection = () => {};
 /** Instances that start together take turns. The lock ends with the connection. */
 async function migrateUnderLock(connection: pg.ClientConfig): Promise<void> {
   const client = new pg.Client(connection).on("error", ignoreLostConnection);
-  await client.connect();
+  await client.connect().catch((error: Error) => {
+    throw new Error(`Cannot connect to the database at DATABASE_URL: ${error.message}`);
+  });
   try {
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
     await client.query(CREATE_EXTENSIONS);

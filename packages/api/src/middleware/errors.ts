@@ -18,6 +18,7 @@ const codeOf = (error: Error): string => ("code" in error ? String(error.code) :
 
 function refusalFor(error: Error): Refusal {
   if (error instanceof Refusal) return error;
+  if (error.name === "AbortError") return new Refusal("invalid", "The request was cut off.");
   if (codeOf(error) === FOREIGN_KEY_VIOLATION) {
     return new Refusal("not_found", "That no longer exists.");
   }

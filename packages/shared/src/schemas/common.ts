@@ -17,6 +17,11 @@ export const typedText = (max: number, min = 1) =>
   z
     .string()
     .trim()
+    // A code point takes at most two units, so this refuses a flood without counting it.
+    .refine((text) => text.length <= 2 * max, {
+      abort: true,
+      error: `must be at most ${max} characters`,
+    })
     .refine(isStorableText, "holds a character that cannot be stored")
     .refine((text) => countChars(text) >= min, "must not be empty")
     .refine((text) => countChars(text) <= max, `must be at most ${max} characters`);

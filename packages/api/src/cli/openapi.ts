@@ -1,0 +1,3 @@
+import { openApiDocument } from "../routes/openapi";
+
+console.log(JSON.stringify(openApiDocument(), null, 2));
