@@ -40,22 +40,51 @@ function indexEntries({ facilities, trails }: Searchable): Entry[] {
     .sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name));
 }
 
-/** Best first. What passes none of them matched inside a word, as "ljus" does in "elljusspår". */
+/** Returns a function that finds the entries holding every word, if only inside a longer one. */
+function indexWords(entries: Entry[]): (words: string[]) => Entry[] {
+  // Names repeat their words, so there are far fewer of those to look through.
+  const holders = new Map<string, number[]>();
+  entries.forEach(({ everything }, index) => {
+    for (const word of new Set(everything.split(" "))) {
+      const known = holders.get(word);
+      if (known) known.push(index);
+      else holders.set(word, [index]);
+    }
+  });
+  const vocabulary = [...holders.keys()];
+
+  return (words) => {
+    const wordsHeld = new Uint8Array(entries.length);
+    words.forEach((word, position) => {
+      for (const known of vocabulary.filter((candidate) => candidate.includes(word))) {
+        for (const index of holders.get(known) ?? []) {
+          if (wordsHeld[index] === position) wordsHeld[index] = position + 1;
+        }
+      }
+    });
+    return entries.filter((_, index) => wordsHeld[index] === words.length);
+  };
+}
+
+/** Best first. The last takes what matched inside a word, as "ljus" does in "elljusspår". */
 const RANKS: ((entry: Entry, phrase: string) => boolean)[] = [
   (entry, phrase) => entry.town === phrase,
   (entry, phrase) => entry.municipality === phrase,
   (entry, phrase) => entry.town.includes(phrase),
   (entry, phrase) => entry.name.includes(phrase),
   (entry, phrase) => entry.everything.includes(phrase),
+  () => true,
 ];
 
 function bestOf(matches: Entry[], phrase: string): Facility[] {
-  const byRank: Facility[][] = [];
-  for (const entry of matches) {
-    const rank = RANKS.findIndex((passes) => passes(entry, phrase));
-    (byRank[rank < 0 ? RANKS.length : rank] ??= []).push(entry.facility);
+  const best = new Set<Facility>();
+  for (const passes of RANKS) {
+    for (const entry of matches) {
+      if (best.size === LIMITS.facilityResults) return [...best];
+      if (passes(entry, phrase)) best.add(entry.facility);
+    }
   }
-  return byRank.flat().slice(0, LIMITS.facilityResults);
+  return [...best];
 }
 
 /** Whether each town and county name is covered. Of namesakes, the first one listed decides. */
@@ -76,6 +105,8 @@ function indexCoverage({ towns = [] }: Searchable): Map<string, boolean> {
  */
 export function createFacilitySearch(searchable: Searchable): FacilitySearch {
   const entries = indexEntries(searchable);
+  const entriesWith = indexWords(entries);
+  const counties = [...new Set(entries.map(({ county }) => county))];
   const coverage = indexCoverage(searchable);
   const places = [...coverage];
 
@@ -89,13 +120,15 @@ export function createFacilitySearch(searchable: Searchable): FacilitySearch {
     const words = phrase.split(" ").filter(Boolean);
     if (words.length === 0) return { items: [], notCovered: false };
 
-    let matches = entries.filter((entry) => words.every((word) => entry.everything.includes(word)));
+    let matches = entriesWith(words);
     // Someone who types "Lund" means that town, and not "Hedlunda elljusspår".
     if (coverage.get(phrase) === false) {
       matches = matches.filter((entry) => entry.everything.includes(`${phrase} `));
       return { items: bestOf(matches, phrase), notCovered: matches.length === 0 };
     }
-    if (matches.length === 0) matches = entries.filter((entry) => entry.county.includes(phrase));
+    if (matches.length === 0 && counties.some((county) => county.includes(phrase))) {
+      matches = entries.filter((entry) => entry.county.includes(phrase));
+    }
     return {
       items: bestOf(matches, phrase),
       notCovered: matches.length === 0 && startsOnlyUncovered(phrase),
