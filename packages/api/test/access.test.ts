@@ -1,9 +1,8 @@
 import { createApiCaller, ENDPOINTS } from "@ski/shared";
 import { beforeAll, expect, test } from "bun:test";
-import { TransactionRollbackError } from "drizzle-orm";
 import { createApp } from "../src/app";
 import { sessions } from "../src/db/schema";
-import { outcome } from "./support/api";
+import { inRolledBack, outcome } from "./support/api";
 import { isServed, ROLES, SECRETS, setScene } from "./support/scene";
 import { PLACE } from "./support/skiing";
 
@@ -80,23 +79,18 @@ function secretsFrom(role) {
 /** Calls in a transaction that is rolled back, so that every call meets the same scene. */
 async function attempt(role, name, input) {
   let result;
-  await scene.api.db
-    .transaction(async (tx) => {
-      const app = createApp({ db: tx, clock: scene.api.now });
-      const call = createApiCaller("http://api.test", async (url, init) => app.request(url, init));
-      const before = await tx.select().from(sessions).orderBy(sessions.id);
-      const reply = call(name, input, scene.people[role]);
-      result = await outcome(reply);
+  await inRolledBack(async (tx) => {
+    const app = createApp({ db: tx, clock: scene.api.now });
+    const call = createApiCaller("http://api.test", async (url, init) => app.request(url, init));
+    const before = await tx.select().from(sessions).orderBy(sessions.id);
+    const reply = call(name, input, scene.people[role]);
+    result = await outcome(reply);
 
-      const text = JSON.stringify(await reply.catch((error) => error.message)) ?? "";
-      for (const secret of secretsFrom(role)) expect(text).not.toContain(secret);
-      if (role !== "owner")
-        expect(await tx.select().from(sessions).orderBy(sessions.id)).toEqual(before);
-      tx.rollback();
-    })
-    .catch((error) => {
-      if (!(error instanceof TransactionRollbackError)) throw error;
-    });
+    const text = JSON.stringify(await reply.catch((error) => error.message)) ?? "";
+    for (const secret of secretsFrom(role)) expect(text).not.toContain(secret);
+    if (role !== "owner")
+      expect(await tx.select().from(sessions).orderBy(sessions.id)).toEqual(before);
+  });
   return result;
 }
 

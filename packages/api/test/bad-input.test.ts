@@ -4,7 +4,7 @@ import { sql } from "drizzle-orm";
 import fc from "fast-check";
 import { createApp } from "../src/app";
 import { sessions } from "../src/db/schema";
-import { newId, outcome, PASSWORD } from "./support/api";
+import { inRolledBack, newId, outcome, PASSWORD } from "./support/api";
 import { isServed, setScene } from "./support/scene";
 import { PLACE, sessionBody, share } from "./support/skiing";
 
@@ -119,9 +119,9 @@ test("a broken track is refused with a reason, and nothing is stored", async () 
 });
 
 test("logs name the route and the fault, and hold nothing that was sent", async () => {
-  const { api, people, session, inputs } = scene;
+  const { people, session, inputs } = scene;
   const logs = [];
-  const failing = api.db.transaction(async (tx) => {
+  await inRolledBack(async (tx) => {
     // PostgreSQL's own message for this quotes the text that it could not convert.
     await tx.execute(sql`alter table comments alter text type integer using 0`);
     const response = await createApp({ db: tx, log: (line) => logs.push(line) }).request(
@@ -136,9 +136,7 @@ test("logs name the route and the fault, and hold nothing that was sent", async 
       code: "internal",
       message: "Something went wrong on the server.",
     });
-    tx.rollback();
   });
-  await expect(failing).rejects.toThrow("Rollback");
 
   expect(logs).toEqual([
     expect.stringMatching(/^POST \/api\/sessions\/:id\/comments internal: .*22P02\n +at /),

@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from "bun:test";
+import { reports } from "../src/db/schema";
 import { newId, outcome } from "./support/api";
-import { isServed, SECRETS, setScene, TRAIL_ID } from "./support/scene";
+import { SECRETS, setScene } from "./support/scene";
 import { about, save } from "./support/skiing";
 
 let api, people, session, inputs;
@@ -33,12 +34,13 @@ test("a comment can be flagged only by those who can read it, and removed", asyn
   expect(await outcome(api.admin("remove-comment", commentId))).toBe("not_found");
 });
 
-test.if(isServed("addReport"))("a guest can flag a condition report", async () => {
-  const report = await people.stranger.call("addReport", inputs.addReport);
+test("a guest can flag a condition report", async () => {
+  const report = { ...inputs.addReport.body, isOfficial: false, createdAt: api.now() };
+  await api.db.insert(reports).values(report);
   await flag(api.guest, "report", report.id);
   expect(await api.admin("list-flags")).toContain("abuse, says a guest");
   await api.admin("remove-report", report.id);
-  expect((await api.guest("listReports", about({ id: TRAIL_ID }))).items).toEqual([]);
+  expect(await api.db.$count(reports)).toBe(0);
   expect(await outcome(flag(api.guest, "report", report.id))).toBe("not_found");
 });
 

@@ -141,6 +141,14 @@ describe.skipIf(!onPostgres)("two servers on one PostgreSQL", () => {
     const restored = { call: (name, input) => copy(name, input, skier) };
     const added = await comment(restored, feed.items[0]);
     expect((await allPages(restored, "listComments", about(feed.items[0]))).at(-1)).toEqual(added);
+
+    await save(skier, sessionBody({ title: "Lost with the original" }));
+    const since = (await allPages(skier, "listSessionChanges")).at(-1).version;
+    await $`${psql} ${copyUrl} -qc "update users set session_version = session_version + 100000"`;
+    const { id } = await save(restored, sessionBody());
+    expect(idsOf(await allPages(restored, "listSessionChanges", { query: { since } }))).toEqual([
+      id,
+    ]);
   });
 });
 

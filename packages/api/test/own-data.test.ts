@@ -1,7 +1,8 @@
 import { expect, test } from "bun:test";
 import { sql } from "drizzle-orm";
+import { groomingEvents, reports, roleRequests, trails } from "../src/db/schema";
 import { newId, outcome, tableNames } from "./support/api";
-import { isServed, SECRETS, setScene, TRAIL_ID } from "./support/scene";
+import { SECRETS, setScene, TRAIL_ID } from "./support/scene";
 import { about, allPages, comment, drawTrack, follow, idsOf, share } from "./support/skiing";
 
 /** The scene, with its owner having done everything that can be done. */
@@ -18,11 +19,19 @@ async function fullLife() {
   await owner.call("deleteComment", { params: { id: friends.id, commentId: regretted.id } });
   await owner.call("deleteSession", about({ id: newId() }));
   await stranger.call("block", { params: { userId: owner.id } });
-  const report = await owner.call("addReport", inputs.addReport);
-  const grooming = await owner.call("logGrooming", inputs.logGrooming);
-  await scene.api.db.execute(
-    sql`insert into role_requests values (${newId()}, ${owner.id}, ${grooming.facilityId}, 'Note', now())`,
-  );
+  const { db, now } = scene.api;
+  const [report] = await db
+    .insert(reports)
+    .values({ ...inputs.addReport.body, authorId: owner.id, isOfficial: true, createdAt: now() })
+    .returning();
+  const [grooming] = await db
+    .insert(groomingEvents)
+    .values({ ...inputs.logGrooming.body, reporterId: owner.id, groomedAt: now() })
+    .returning();
+  await db.update(trails).set({ lastGroomedAt: now() });
+  await db
+    .insert(roleRequests)
+    .values({ ...inputs.requestRole.body, userId: owner.id, createdAt: now() });
   const flag = (skier, subject, { id }) =>
     skier.call("flag", { body: { id: newId(), subject, subjectId: id, reason: "other" } });
   await flag(owner, "person", friend);
@@ -43,46 +52,43 @@ async function tablesHolding(db, texts) {
   return holding;
 }
 
-test.if(isServed("addReport"))(
-  "after an account is deleted nothing refers to it, and threads that it wrote in still open",
-  async () => {
-    const { api, people, session, hidden, friends, kept, own, report, grooming } = await fullLife();
-    const { owner, confirmed: friend } = people;
-    const { rows } = await api.db.execute(
-      sql`select distinct conrelid::regclass::text as name from pg_constraint where confrelid = 'users'::regclass`,
-    );
-    const personal = ["users", ...rows.map(({ name }) => name)].sort();
-    expect((await tablesHolding(api.db, [owner.id])).sort()).toEqual(personal);
+test("after an account is deleted nothing refers to it, and threads that it wrote in still open", async () => {
+  const { api, people, session, hidden, friends, kept, own, report, grooming } = await fullLife();
+  const { owner, confirmed: friend } = people;
+  const { rows } = await api.db.execute(
+    sql`select distinct conrelid::regclass::text as name from pg_constraint where confrelid = 'users'::regclass`,
+  );
+  const personal = ["users", ...rows.map(({ name }) => name)].sort();
+  expect((await tablesHolding(api.db, [owner.id])).sort()).toEqual(personal);
 
-    await owner.call("deleteAccount");
+  await owner.call("deleteAccount");
 
-    const traces = [
-      ...idsOf([owner, session, hidden, own, report, grooming]),
-      owner.username,
-      own.text,
-    ];
-    expect(await tablesHolding(api.db, [...traces, ...Object.values(SECRETS)])).toEqual([]);
-    expect(await outcome(owner.call("getAccount"))).toBe("not_signed_in");
-    expect(await allPages(friend, "listComments", about(friends))).toEqual([kept]);
-    expect(await friend.call("getSession", about(friends))).toMatchObject({
-      kudosCount: 0,
-      commentCount: 1,
-    });
-    expect((await api.guest("getTrail", about({ id: TRAIL_ID }))).lastGroomedAt).toBe(
-      grooming.groomedAt,
-    );
-  },
-);
+  const traces = [
+    ...idsOf([owner, session, hidden, own, report, grooming]),
+    owner.username,
+    own.text,
+  ];
+  expect(await tablesHolding(api.db, [...traces, ...Object.values(SECRETS)])).toEqual([]);
+  expect(await outcome(owner.call("getAccount"))).toBe("not_signed_in");
+  expect(await allPages(friend, "listComments", about(friends))).toEqual([kept]);
+  expect(await friend.call("getSession", about(friends))).toMatchObject({
+    kudosCount: 0,
+    commentCount: 1,
+  });
+  expect((await api.guest("getTrail", about({ id: TRAIL_ID }))).lastGroomedAt).toBe(
+    grooming.groomedAt.toISOString(),
+  );
+});
 
-test.if(isServed("addReport"))("the export holds all that a skier wrote, with tracks", async () => {
+test("the export holds all that a skier wrote, with tracks", async () => {
   const { api, people, session, hidden, friends, own, report, grooming } = await fullLife();
   const { owner, confirmed, unconfirmed, blocked } = people;
   const exported = await owner.call("exportAccount");
 
   expect(exported).toMatchObject({
     profile: { id: owner.id, role: "groomer" },
-    reports: [report],
-    grooming: [grooming],
+    reports: [{ id: report.id, rating: "good", comment: "Fine" }],
+    grooming: [{ id: grooming.id, trailIds: [TRAIL_ID] }],
     comments: [own],
     kudos: [{ sessionId: friends.id }],
     follows: [{ id: confirmed.id }],

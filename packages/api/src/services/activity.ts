@@ -54,7 +54,7 @@ const SOURCES: Source[] = [
   },
 ];
 
-/** As much of one source as could be on the page. */
+/** As much of one source as could be on the page. Sorting by time alone lets the index do it. */
 function newestOf({ kind, table, key, recipient, actor, createdAt, sessionId, text }: Source): SQL {
   const kindText = sql.raw(`'${kind}'`);
   const id = sql`(${kindText} || ':' || ${key})`;
@@ -69,7 +69,7 @@ function newestOf({ kind, table, key, recipient, actor, createdAt, sessionId, te
     select ${id} as id, ${kindText} as kind, ${actor} as actor_id, ${createdAt} as created_at,
       ${sessionId ?? sql`null::uuid`} as session_id, ${text ?? sql`null::text`} as text
     from ${table} where ${shown}
-    order by ${createdAt} desc, ${id} desc limit ${sql.raw(String(ROWS_TO_FETCH))})`;
+    order by ${createdAt} desc fetch first ${sql.raw(String(ROWS_TO_FETCH))} rows with ties)`;
 }
 
 const activityQuery = preparedQuery((db) => {

@@ -1,6 +1,6 @@
 // One database serves the whole run: in memory, or the PostgreSQL at TEST_DATABASE_URL.
 import { createApiCaller, ENDPOINTS, Refusal } from "@ski/shared";
-import { sql } from "drizzle-orm";
+import { sql, TransactionRollbackError } from "drizzle-orm";
 import { createApp } from "../../src/app";
 import { executeCommand } from "../../src/cli/operator";
 import { openMemoryDatabase } from "../../src/db/embedded";
@@ -27,6 +27,17 @@ export const outcome = (call) =>
     () => "ok",
     (error) => (error instanceof Refusal ? error.code : Promise.reject(error)),
   );
+
+/** Runs `work` in a transaction, and undoes all that it did. */
+export const inRolledBack = (work) =>
+  db
+    .transaction(async (tx) => {
+      await work(tx);
+      tx.rollback();
+    })
+    .catch((error) =>
+      error instanceof TransactionRollbackError ? undefined : Promise.reject(error),
+    );
 
 /** Empties the database and starts a server in process, with a clock that stands still. */
 export async function startApi(options = {}) {
