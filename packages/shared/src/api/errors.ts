@@ -40,3 +40,6 @@ export class Refusal extends Error {
 
 /** No answer from our API: no network, a timeout, or a proxy or Wi-Fi portal answering instead. */
 export class Unreachable extends Error {}
+
+export const isFinalRefusal = (error: unknown): error is Refusal =>
+  error instanceof Refusal && error.isFinal;

@@ -1,0 +1,50 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { Platform, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { queryClient } from "@/queries/client";
+import { keepInStep, loadFromPhone } from "@/services/startup";
+import { useConfirmation } from "@/stores/confirmation";
+import { FONT_FILES, useTheme } from "@/theme";
+import { ConfirmationHost } from "./ConfirmationHost";
+import { MainStack } from "./MainStack";
+import { ToastHost } from "./ToastHost";
+
+/** True once the phone's data is read. A failure is thrown to the error screen, which retries. */
+function useStartup(): boolean {
+  const [isLoaded, setLoaded] = useState(false);
+  const [failure, setFailure] = useState<unknown>();
+  useEffect(() => void loadFromPhone().then(() => setLoaded(true), setFailure), []);
+  useEffect(() => (isLoaded ? keepInStep() : undefined), [isLoaded]);
+  if (failure) throw failure;
+  return isLoaded;
+}
+
+export function AppRoot() {
+  const { tw } = useTheme();
+  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  // A browser redraws text when a font arrives; a phone does not.
+  const canDrawText = fontsLoaded || fontError !== null || Platform.OS === "web";
+  const isLoaded = useStartup();
+  const isAsking = useConfirmation((state) => state.open !== null);
+  return (
+    <GestureHandlerRootView style={tw`flex-1 bg-page`}>
+      <StatusBar style="auto" />
+      {isLoaded && canDrawText && (
+        <QueryClientProvider client={queryClient}>
+          <View
+            style={tw`flex-1`}
+            importantForAccessibility={isAsking ? "no-hide-descendants" : "auto"}
+          >
+            <MainStack />
+          </View>
+          <ToastHost />
+          <ConfirmationHost />
+        </QueryClientProvider>
+      )}
+    </GestureHandlerRootView>
+  );
+}

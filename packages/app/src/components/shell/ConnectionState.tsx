@@ -1,0 +1,35 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import { Text, Touchable } from "@/components/ui";
+import { useConnection } from "@/stores/connection";
+import { useAllUnsent } from "@/stores/unsent";
+import * as strings from "@/strings";
+import { useTheme } from "@/theme";
+
+/** The header's right corner. It opens the list of unsent changes. */
+export function ConnectionState() {
+  const { tw } = useTheme();
+  const isOnline = useConnection((state) => state.isOnline);
+  const unsent = useAllUnsent();
+  const refused = unsent.filter((item) => item.refusal).length;
+
+  const parts = [
+    !isOnline && strings.common.offline,
+    refused > 0 && strings.outbox.notSentCount(refused),
+    refused === 0 && unsent.length > 0 && strings.outbox.waitingCount(unsent.length),
+  ].filter(Boolean);
+  const dot = refused > 0 ? "danger" : parts.length > 0 ? "warningInk" : "brand";
+
+  return (
+    <Touchable
+      testID="connection-state"
+      onPress={() => router.navigate("/unsent")}
+      style={tw`min-h-12 flex-row items-center gap-1.5 px-4`}
+    >
+      <View style={tw`h-2 w-2 rounded-full bg-${dot}`} />
+      <Text variant="small" color="muted" maxFontSizeMultiplier={1.3}>
+        {parts.join(" · ") || strings.common.online}
+      </Text>
+    </Touchable>
+  );
+}

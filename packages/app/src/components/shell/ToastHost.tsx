@@ -1,0 +1,40 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon, Text } from "@/components/ui";
+import { useToast } from "@/stores/toast";
+import { useTheme } from "@/theme";
+
+const SHOWN_MS = 3500;
+const ERROR_SHOWN_MS = 7000;
+const CLEAR_OF_TAB_BAR = 88;
+
+export function ToastHost() {
+  const { tw } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const toast = useToast((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const hide = () => useToast.setState({ toast: null });
+    const timer = setTimeout(hide, toast.isError ? ERROR_SHOWN_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View
+      role="status"
+      pointerEvents="none"
+      style={[tw`absolute inset-x-4 items-center`, { bottom: bottom + CLEAR_OF_TAB_BAR }]}
+    >
+      <View style={tw`max-w-full flex-row items-center gap-2 rounded-card bg-ink px-4 py-3`}>
+        <Icon name={toast.isError ? "alert-circle" : "checkmark-circle"} color="page" />
+        <Text variant="strong" color="page" style={tw`shrink`}>
+          {toast.text}
+        </Text>
+      </View>
+    </View>
+  );
+}

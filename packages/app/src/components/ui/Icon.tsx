@@ -1,0 +1,16 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useTheme, type ColorRole } from "@/theme";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorRole;
+}
+
+/** Decorative: whatever holds an icon carries the label. */
+export function Icon({ name, size = 22, color = "ink" }: Props) {
+  const { colors } = useTheme();
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { Modal, Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import * as strings from "@/strings";
+import { useTheme } from "@/theme";
+import { IconButton } from "./IconButton";
+import { KeyboardSafe } from "./KeyboardSafe";
+import { Text } from "./Text";
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Pinned under the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open while it is rendered. It covers toasts and dialogs: close it first. */
+export function Sheet({ title, onClose, footer, children }: Props) {
+  const { tw } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={tw`flex-1 bg-scrim`}>
+        <KeyboardSafe>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={{ flexGrow: 1, minHeight: top + 24 }}
+          />
+          <View
+            style={[
+              tw`w-full max-w-2xl shrink self-center rounded-t-2xl bg-surface`,
+              { paddingBottom: bottom + 16 },
+            ]}
+          >
+            <View style={tw`flex-row items-center gap-2 py-2 pl-4 pr-2`}>
+              <Text role="heading" variant="heading" style={tw`flex-1`}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={strings.common.close} onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-4 px-4`}>
+              {children}
+            </ScrollView>
+            {footer ? <View style={tw`gap-2 px-4 pt-4`}>{footer}</View> : null}
+          </View>
+        </KeyboardSafe>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,15 @@
+import { ActivityIndicator } from "react-native";
+import * as strings from "@/strings";
+import { useTheme } from "@/theme";
+
+export function Spinner() {
+  const { tw, colors } = useTheme();
+  return (
+    <ActivityIndicator
+      size="large"
+      color={colors.brand}
+      aria-label={strings.common.loading}
+      style={tw`grow p-6`}
+    />
+  );
+}

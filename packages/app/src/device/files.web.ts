@@ -1,0 +1,56 @@
+import { openDB, type DBSchema } from "idb";
+import type { FileStore } from "./types";
+
+/** A file is a run of chunks, so that appending does not rewrite it. */
+interface Chunks extends DBSchema {
+  chunks: {
+    key: number;
+    value: { path: string; content: string | Uint8Array };
+    indexes: { path: string };
+  };
+}
+
+const database = openDB<Chunks>("files", 1, {
+  upgrade(db) {
+    db.createObjectStore("chunks", { autoIncrement: true }).createIndex("path", "path");
+  },
+});
+
+async function read(path: string): Promise<Blob | null> {
+  const chunks = await (await database).getAllFromIndex("chunks", "path", path);
+  return chunks.length > 0 ? new Blob(chunks.map(({ content }) => content as BlobPart)) : null;
+}
+
+async function replace(path: string, content?: string | Uint8Array): Promise<void> {
+  const { store, done } = (await database).transaction("chunks", "readwrite");
+  const keys = await store.index("path").getAllKeys(path);
+  await Promise.all([
+    ...keys.map((key) => store.delete(key)),
+    content !== undefined && store.add({ path, content }),
+    done,
+  ]);
+}
+
+export const files: FileStore = {
+  readText: async (path) => (await read(path))?.text() ?? null,
+  async readBytes(path) {
+    const blob = await read(path);
+    return blob && new Uint8Array(await blob.arrayBuffer());
+  },
+  write: replace,
+  async append(path, text) {
+    await (await database).add("chunks", { path, content: text });
+  },
+  remove: (path) => replace(path),
+  async list(folder) {
+    const index = (await database).transaction("chunks").store.index("path");
+    const inFolder = IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
+    const names: string[] = [];
+    let cursor = await index.openKeyCursor(inFolder, "nextunique");
+    for (; cursor; cursor = await cursor.continue()) {
+      names.push(cursor.key.slice(folder.length + 1));
+    }
+    return names;
+  },
+  clear: async () => (await database).clear("chunks"),
+};

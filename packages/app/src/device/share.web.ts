@@ -1,0 +1,13 @@
+import type { FileToShare } from "./types";
+
+/** A browser's share sheet is its download. */
+export async function shareFile({ name, mimeType, text }: FileToShare): Promise<void> {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** Downloads belong to the user; the app keeps no copy. */
+export async function clearSharedFiles(): Promise<void> {}

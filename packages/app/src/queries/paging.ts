@@ -1,0 +1,11 @@
+import type { Page } from "@ski/shared";
+import type { InfiniteData } from "@tanstack/react-query";
+
+/** Spread into `infiniteQueryOptions` for any list of the API. */
+export const BY_CURSOR = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: ({ nextCursor }: { nextCursor: string | null }) => nextCursor ?? undefined,
+};
+
+export const itemsOf = <Item>(data: InfiniteData<Page<Item>> | undefined): Item[] =>
+  data?.pages.flatMap((page) => page.items) ?? [];

@@ -1,0 +1,15 @@
+import { newId } from "@/device/crypto";
+import { keyValue } from "@/device/keyValue";
+import { useConnection } from "@/stores/connection";
+import { credentials } from "../api";
+import { createOutbox } from "./createOutbox";
+import { createSenders } from "./senders";
+
+export const outbox = createOutbox({
+  keyValue,
+  credentials,
+  senders: createSenders(async () => null),
+  isOnline: () => useConnection.getState().isOnline,
+  now: () => Date.now(),
+  newId,
+});

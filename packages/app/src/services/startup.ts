@@ -1,0 +1,54 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
+import { watchConnection } from "@/device/network";
+import { loadOfflineCache } from "@/queries/offlineCache";
+import { useConnection } from "@/stores/connection";
+import { loadStoredStates } from "@/stores/storedState";
+import { credentials } from "./api";
+import { outbox } from "./outbox";
+
+const SEND_EVERY_MS = 10_000;
+
+/** Reads everything that is kept on the phone: at launch, and again after it is wiped. */
+export async function loadFromPhone(): Promise<void> {
+  await Promise.all([credentials.load(), outbox.load(), loadStoredStates()]);
+  await loadOfflineCache();
+}
+
+/** Runs at launch, on coming back to the app, on reconnecting and on signing in. */
+function catchUp(): void {
+  void outbox.flush();
+}
+
+/** Keeps the phone and the server in step while the app is open. Returns how to stop. */
+export function keepInStep(): () => void {
+  const stopConnection = watchConnection((isOnline) => {
+    const reconnected = isOnline && !useConnection.getState().isOnline;
+    useConnection.setState({ isOnline });
+    onlineManager.setOnline(isOnline);
+    if (reconnected) catchUp();
+  });
+
+  const appState = AppState.addEventListener("change", (status) => {
+    focusManager.setFocused(status === "active");
+    if (status === "active") catchUp();
+  });
+
+  const stopAccount = credentials.state.subscribe((account, before) => {
+    const changedUser = account.user?.id !== before.user?.id;
+    if (changedUser) void loadOfflineCache();
+    if (changedUser || (before.expired && !account.expired)) {
+      void outbox.retryAfterSignIn().finally(catchUp);
+    }
+  });
+
+  const timer = setInterval(outbox.flush, SEND_EVERY_MS);
+  catchUp();
+
+  return () => {
+    stopConnection();
+    appState.remove();
+    stopAccount();
+    clearInterval(timer);
+  };
+}

@@ -1,0 +1,3 @@
+// The catalogue of all text, one file per subject, each in English and Swedish.
+export { common } from "./common";
+export { outbox } from "./outbox";

@@ -1,0 +1,2 @@
+// What Metro makes of an imported asset.
+export default 1;

@@ -1,0 +1,39 @@
+// Stand-ins for the native side of each library. The app's own adapters run unchanged.
+import { runInThisContext } from "node:vm";
+
+process.env.EXPO_PUBLIC_API_URL = process.env.TEST_SERVER_ORIGIN;
+
+// Expo's fetch is native, so Node's takes its place; it accepts only its own abort signals.
+const nodeFetch = runInThisContext("fetch");
+globalThis.fetch = jest.fn((url, init) => nodeFetch(url, { ...init, signal: undefined }));
+
+jest.mock("expo-file-system", () => jest.requireActual("./fileSystem"));
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+
+jest.mock("expo-secure-store", () => {
+  const secrets = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after-first-unlock",
+    getItemAsync: jest.fn(async (key) => secrets.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void secrets.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void secrets.delete(key)),
+  };
+});
+
+jest.mock("expo-crypto", () => {
+  const { createHash, randomUUID } = jest.requireActual("node:crypto");
+  return {
+    CryptoDigestAlgorithm: { SHA256: "sha256" },
+    randomUUID,
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest("hex"),
+  };
+});
