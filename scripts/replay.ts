@@ -35,9 +35,16 @@ function fromFile<Result>(path: string, read: (text: string) => Result): Result 
 }
 
 function measure(text: string): TrackSummary {
+  if (!text.trim()) throw new Error("The file is empty.");
   if (text.trimStart().startsWith("<")) return summariseTrack(readGpx(text).track);
   const entries = parseFixLog(text);
-  if (entries.length === 0) throw new Error("The file is neither GPX nor a fix log in UTF-8.");
+  if (entries.length === 0) {
+    throw new Error(
+      'The file is neither GPX nor a fix log, whose lines are like {"t":0,"lat":0,"lon":0}.',
+    );
+  }
+  const skipped = text.split("\n").filter((line) => line.trim()).length - entries.length;
+  if (skipped > 0) console.error(`Lines skipped as torn or not a log entry: ${skipped}`);
   return summarise(entries);
 }
 

@@ -6,7 +6,7 @@ import { Timeline } from "./timeline";
 import type { Fix, LogEntry } from "./types";
 
 const PACE_WINDOW_SEC = 30;
-/** A pace needs this much movement behind it, and a fix no older than the window. */
+/** A pace needs this much movement behind it. */
 const PACE_MIN_SEC = 5;
 
 export interface LiveTotals extends Effort {
@@ -126,10 +126,10 @@ export class TrackAccumulator {
   }
 
   private currentPace(): number | null {
-    const { meter, end } = this;
+    const { meter } = this;
     const { last } = meter;
-    if (!last || !end) return null;
-    const movingSince = Math.max((end.opener ?? end).index, last.stop?.to ?? 0);
+    if (!last) return null;
+    const movingSince = Math.max(last.opener, last.stop?.to ?? 0);
     const from = meter.at(meter.indexAt(last.elapsedSec - PACE_WINDOW_SEC, movingSince));
     const seconds = last.movingSec - from.movingSec;
     const metres = last.distanceM - from.distanceM;

@@ -14,42 +14,29 @@ const INFLATE_STEP_BYTES = 16 * 1024;
 const ABSENT = Infinity;
 const { round } = Math;
 
-const STEADY_COLUMNS = [
-  ["t", 1],
-  ["lat", STEPS_PER_DEGREE],
-  ["lon", STEPS_PER_DEGREE],
-] as const;
-const OPTIONAL_COLUMNS = ["acc", "alt"] as const;
-
 export function encodeTrack(track: Track): Uint8Array {
   const segments = track.filter((segment) => segment.length > 0);
   const fixes = segments.flat();
   if (fixes.length > LIMITS.trackPoints) throw new BrokenTrack("The track has too many points");
   checkRanges(fixes);
 
-  const values = [segments.length].concat(segments.map((segment) => segment.length));
-  for (const [key, steps] of STEADY_COLUMNS) {
-    // Speed changes little from fix to fix, so the change of the step is what is stored.
-    let previous = 0;
-    let step = 0;
-    for (const fix of fixes) {
-      const value = round(fix[key] * steps);
-      values.push(value - previous - step);
-      step = value - previous;
-      previous = value;
-    }
-  }
-  for (const key of OPTIONAL_COLUMNS) {
-    // 0 means absent, so changes from 0 upwards are stored one higher.
-    let previous = 0;
-    for (const fix of fixes) {
-      const metres = fix[key];
-      const change = metres === undefined ? 0 : round(metres * STEPS_PER_METRE) - previous;
-      values.push(metres === undefined || change < 0 ? change : change + 1);
-      previous += change;
-    }
-  }
-
+  const values = [segments.length].concat(
+    segments.map((segment) => segment.length),
+    steady(
+      fixes.map((fix) => fix.t),
+      1,
+    ),
+    steady(
+      fixes.map((fix) => fix.lat),
+      STEPS_PER_DEGREE,
+    ),
+    steady(
+      fixes.map((fix) => fix.lon),
+      STEPS_PER_DEGREE,
+    ),
+    optional(fixes.map((fix) => fix.acc)),
+    optional(fixes.map((fix) => fix.alt)),
+  );
   // Nearly all the gain is from Huffman coding: a longer search for repeats only costs time.
   const packed = deflateSync(packVarints(values), { level: 1 });
   const bytes = new Uint8Array(packed.length + 1);
@@ -107,6 +94,17 @@ function checkRanges(fixes: Fix[]): void {
   if (!fixes.every(isStorable)) throw new BrokenTrack("The track has a value out of range");
 }
 
+/** Speed changes little from fix to fix, so the change of the step is what is stored. */
+function steady(column: number[], steps: number): number[] {
+  for (let i = 0, step = 0, previous = 0; i < column.length; i++) {
+    const value = round((column[i] ?? 0) * steps);
+    column[i] = value - previous - step;
+    step = value - previous;
+    previous = value;
+  }
+  return column;
+}
+
 function readSteady(reader: VarintReader, count: number, steps: number): Float64Array {
   const column = new Float64Array(count);
   for (let i = 0, step = 0, value = 0; i < count; i++) {
@@ -115,6 +113,17 @@ function readSteady(reader: VarintReader, count: number, steps: number): Float64
     column[i] = value / steps;
   }
   return column;
+}
+
+/** 0 means absent, so changes from 0 upwards are stored one higher. */
+function optional(column: (number | undefined)[]): number[] {
+  let previous = 0;
+  return column.map((metres) => {
+    if (metres === undefined) return 0;
+    const change = round(metres * STEPS_PER_METRE) - previous;
+    previous += change;
+    return change < 0 ? change : change + 1;
+  });
 }
 
 function readOptional(reader: VarintReader, count: number): Float64Array {

@@ -9,7 +9,7 @@ const PROFILE_POINTS = 100;
 /** Altitude is averaged over stretches this long, and then with each stretch's neighbours. */
 const STRETCH_M = 25;
 /** A rise counts once it passes a threshold that grows with the noise, within these bounds. */
-const RISE_M = { min: 3, max: 15, perNoise: 18 };
+const RISE_M = { min: 3, max: 15, perNoise: 25 };
 const NOISE_SAMPLES = 500;
 /** In a longer rest the weather or the receiver can move the altitude for good. */
 const LONG_REST_SEC = 120;

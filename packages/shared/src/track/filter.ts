@@ -6,7 +6,7 @@ import type { Fix, LogEntry } from "./types";
 
 const MAX_M_PER_MS = 60 / 3600;
 /** Faster receivers add noise and size, and nothing that a skier would see. */
-const MIN_INTERVAL_MS = 400;
+const MIN_INTERVAL_MS = 700;
 /** This many rejected fixes that agree with each other overrule the track's end. */
 const RIVALS_TO_OVERRULE = 5;
 /** Noise puts a fix at most this far beyond the speed limit. Farther is a jump. */

@@ -8,7 +8,8 @@ const RADIUS_M = 300;
 const OFFSET_M = { min: 30, max: 90 };
 /** Lines keep this far from a centre. Less the offset, that leaves 200 m and room for rounding. */
 const CLEARANCE_M = 295;
-const TURN = 2 * Math.PI;
+const { PI, acos, atan2, sqrt } = Math;
+const TURN = 2 * PI;
 
 /**
  * The track without what lies near its start, its finish and any of `alsoHide`. Segments are also
@@ -18,18 +19,21 @@ export function hideEnds(track: Track, installSecret: string, alsoHide: Place[] 
   const offset = offsetOf(installSecret);
   const circles = [...endsOf(track), ...alsoHide].map((place) => new Circle(place, offset));
   const shown: Track = [];
+  let fix: Fix;
+  const holds = (circle: Circle) => circle.holds(fix);
+  const admits = (circle: Circle) => circle.admits(fix);
   for (const segment of track) {
     let piece: Fix[] = [];
-    for (const fix of segment) {
-      if (circles.some((circle) => circle.holds(fix))) {
+    for (fix of segment) {
+      if (circles.some(holds)) {
         if (piece.length > 0) piece = [];
         continue;
       }
       const last = piece[piece.length - 1];
-      if (!last || !circles.every((circle) => circle.admits(fix))) {
+      if (!last || !circles.every(admits)) {
         // The new piece shares a point with the old, unless that very step crosses a circle.
         for (const circle of circles) circle.beginAt(last ?? fix);
-        piece = last && circles.every((circle) => circle.admits(fix)) ? [last] : [];
+        piece = last && circles.every(admits) ? [last] : [];
         if (piece.length === 0) for (const circle of circles) circle.beginAt(fix);
         shown.push(piece);
       }
@@ -54,7 +58,7 @@ function offsetOf(installSecret: string): Offset {
   const digest = new DataView(sha256(utf8ToBytes(`hidden ends:${installSecret}`)).buffer);
   const angle = (digest.getUint32(0) / 2 ** 32) * TURN;
   const inner = OFFSET_M.min ** 2;
-  const metres = Math.sqrt(inner + (digest.getUint32(4) / 2 ** 32) * (OFFSET_M.max ** 2 - inner));
+  const metres = sqrt(inner + (digest.getUint32(4) / 2 ** 32) * (OFFSET_M.max ** 2 - inner));
   return { east: metres * Math.cos(angle), north: metres * Math.sin(angle) };
 }
 
@@ -80,20 +84,20 @@ class Circle {
   }
 
   beginAt(fix: Fix): void {
-    const bearing = Math.atan2(this.northOf(fix), this.eastOf(fix));
-    this.from = bearing - Math.PI;
-    this.to = bearing + Math.PI;
+    const bearing = atan2(this.northOf(fix), this.eastOf(fix));
+    this.from = bearing - PI;
+    this.to = bearing + PI;
     this.admits(fix);
   }
 
   admits(fix: Fix): boolean {
     const east = this.eastOf(fix);
     const north = this.northOf(fix);
-    const spread = Math.acos(CLEARANCE_M / Math.sqrt(east * east + north * north));
-    let bearing = Math.atan2(north, east);
+    const spread = acos(CLEARANCE_M / sqrt(east * east + north * north));
+    let bearing = atan2(north, east);
     const middle = (this.from + this.to) / 2;
-    while (bearing < middle - Math.PI) bearing += TURN;
-    while (bearing > middle + Math.PI) bearing -= TURN;
+    while (bearing < middle - PI) bearing += TURN;
+    while (bearing > middle + PI) bearing -= TURN;
     if (bearing - spread > this.from) this.from = bearing - spread;
     if (bearing + spread < this.to) this.to = bearing + spread;
     return this.from <= this.to;

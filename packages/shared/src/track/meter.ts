@@ -9,6 +9,8 @@ const STOP_SEC = 10;
 const STOP_WINDOWS_SEC = [80, 40, 20, STOP_SEC];
 /** A step this fast, beyond its noise, is part of no stop. */
 const STRIDE_M_PER_SEC = 1;
+/** Heavy noise can hide a stop for this much longer, midway. */
+const NOISY_LAPSE_SEC = 40;
 const LONG_STEP_SEC = 30;
 const JITTER_MEMORY_FIXES = 30;
 /** A chord of five times its noise reads 2% long at worst. */
@@ -16,6 +18,8 @@ const CHORD_TO_NOISE = 5;
 /** Longer chords would cut corners. */
 const CHORD_M = 12;
 const CHORD_SEC = 30;
+/** Coming back by this many times the noise is a real turn. */
+const TURN_TO_NOISE = 4;
 const { min, max, sqrt } = Math;
 
 /** A stretch of standing, by the indexes of its first and last reading. */
@@ -35,6 +39,8 @@ export interface KilometreMark {
 export interface Reading {
   fix: Fix;
   opensSegment: boolean;
+  /** The index of the first reading of its segment. */
+  opener: number;
   distanceM: number;
   movingSec: number;
   /** Time within segments, less `skippedSec`. */
@@ -55,6 +61,8 @@ export interface Reading {
   jitter: number;
   /** Where the chord to the next fix begins. */
   anchor: number;
+  /** The reading farthest from the anchor so far. */
+  apex: number;
   /** The earliest reading at which a stop that includes this one could begin. */
   calmSince: number;
 }
@@ -74,6 +82,7 @@ export class Meter {
     const reading: Reading = {
       fix,
       opensSegment,
+      opener: opensSegment || !last ? index : last.opener,
       distanceM: last ? last.distanceM : 0,
       movingSec: last ? last.movingSec : 0,
       elapsedSec: last ? last.elapsedSec : 0,
@@ -88,13 +97,14 @@ export class Meter {
       swerveNorth: 0,
       jitter: last ? last.jitter : 0,
       anchor: index,
+      apex: index,
       calmSince: index,
     };
     this.readings.push(reading);
     if (opensSegment || !last) return;
 
     this.takeStep(last, reading, index);
-    const noiseM = sqrt(max(0, reading.jitter));
+    const noiseM = sqrt(reading.jitter);
     if (reading.stepSec > LONG_STEP_SEC) {
       // A window that held this step would hide the strides beside it, so it is judged alone.
       const isRest = reading.stepM < reading.stepSec * STILL_M_PER_SEC;
@@ -139,7 +149,7 @@ export class Meter {
     const north = (reading.north = (fix.lat - last.fix.lat) * METRES_PER_DEGREE);
     reading.stepM = metresBetween(last.fix, fix);
     let seconds = fix.t > last.fix.t ? (fix.t - last.fix.t) / 1000 : 0;
-    if (seconds > 2 * last.stepSec + 5 && keepsStride(this.readings[index - 2], last, reading)) {
+    if (seconds > 2 * last.stepSec + 5 && keepsStride(last, reading)) {
       reading.skippedSec += seconds - last.stepSec;
       seconds = last.stepSec;
     }
@@ -148,13 +158,15 @@ export class Meter {
 
     // A bend swerves the same way twice running. Noise swerves one way and then back.
     if (last.stepSec === 0 || seconds === 0) return;
+    // Over a long step a skier has time to zigzag for real.
+    if (last.stepSec > LONG_STEP_SEC || seconds > LONG_STEP_SEC) return;
     const share = (2 * seconds) / (seconds + last.stepSec);
     reading.swerveEast = east * (2 - share) - last.east * share;
     reading.swerveNorth = north * (2 - share) - last.north * share;
     const zigzag =
       -(reading.swerveEast * last.swerveEast + reading.swerveNorth * last.swerveNorth) / 2;
-    // One wild swerve must not pass for the usual noise.
-    const ceiling = 8 * max(0, last.jitter) + 0.5;
+    // One wild swerve must not pass for the usual noise, once that is known.
+    const ceiling = 8 * last.jitter + (index < JITTER_MEMORY_FIXES ? 5 : 0.5);
     const clipped = zigzag > ceiling ? ceiling : zigzag < -ceiling ? -ceiling : zigzag;
     reading.jitter = max(
       0,
@@ -172,23 +184,26 @@ export class Meter {
       // Noise must not make a slow climb look like a stop, so it narrows the limit.
       let limitM = (reading.elapsedSec - start.elapsedSec) * STILL_M_PER_SEC - min(4 * noiseM, 4);
       // A long window is there for noise alone: it must not swallow the metres around a stop.
-      if (windowSec > STOP_SEC) limitM = min(limitM, STOP_SEC * STILL_M_PER_SEC + 10 * noiseM);
+      if (windowSec > STOP_SEC) limitM = min(limitM, wanderM(noiseM));
       if (metresBetween(start.fix, reading.fix) >= limitM) continue;
-      if (index - from === 1) return from;
 
       // Going out and coming back is not standing.
-      const middle = this.at((from + index) >> 1).fix;
-      const outM = max(metresBetween(start.fix, middle), metresBetween(middle, reading.fix));
-      if (outM < 0.7 * limitM) return from;
+      const centre = {
+        lat: (start.fix.lat + reading.fix.lat) / 2,
+        lon: (start.fix.lon + reading.fix.lon) / 2,
+      };
+      const isNear = (part: number) =>
+        metresBetween(centre, this.at(from + (((index - from) * part) | 0)).fix) < 0.6 * limitM;
+      if (isNear(0.5) && isNear(0.25) && isNear(0.75)) return from;
     }
     return index;
   }
 
   /** Takes back everything since the stop began, joining it to any stop that it overlaps. */
   private stand(reading: Reading, since: number, index: number): void {
-    let from = since;
+    let from = this.runsInto(reading.opener, since) ? reading.opener : since;
     let previous = reading.stop;
-    for (; previous && previous.to >= from; previous = previous.previous) {
+    for (; previous && this.runsInto(previous.to, from); previous = previous.previous) {
       from = min(from, previous.from);
     }
     const start = this.at(from);
@@ -198,11 +213,38 @@ export class Meter {
     reading.mark = start.mark;
   }
 
+  /** Whether one reading all but reaches another: noise can interrupt a stop for a moment. */
+  private runsInto(until: number, index: number): boolean {
+    if (until >= index) return true;
+    const end = this.at(until);
+    const next = this.at(index);
+    const seconds = (next.fix.t - end.fix.t) / 1000;
+    const noiseM = sqrt(next.jitter);
+    const isCalm = next.calmSince <= until;
+    const patienceSec = STOP_SEC + (isCalm ? NOISY_LAPSE_SEC * min(next.jitter, 1) : 0);
+    // The lapse must itself pass for standing, once its noise is allowed for.
+    const limitM = min(wanderM(noiseM), max(seconds, STOP_SEC) * STILL_M_PER_SEC + 3 * noiseM);
+    return seconds <= patienceSec && metresBetween(end.fix, next.fix) < limitM;
+  }
+
   /** Counts fix to fix where steps are long against their noise, and by longer chords where not. */
   private advance(last: Reading, reading: Reading, index: number, noiseM: number): void {
-    const steps = index - last.anchor;
-    const base = steps === 1 ? last : this.at(last.anchor);
-    const chordM = steps === 1 ? reading.stepM : metresBetween(base.fix, reading.fix);
+    let { anchor } = last;
+    let base = last;
+    let chordM = reading.stepM;
+    let apex = index;
+    if (anchor < index - 1) {
+      base = this.at(anchor);
+      chordM = metresBetween(base.fix, reading.fix);
+      const farthest = this.at(last.apex);
+      const backM = farthest.distanceM - base.distanceM - chordM;
+      if (backM > TURN_TO_NOISE * noiseM) {
+        // The skier has turned back, so the chord ends at the turn.
+        anchor = last.apex;
+        base = farthest;
+        chordM = metresBetween(base.fix, reading.fix);
+      } else if (backM > 0) apex = last.apex;
+    }
     const chordSec = reading.elapsedSec - base.elapsedSec;
     reading.distanceM = base.distanceM + chordM;
     reading.movingSec = base.movingSec + chordSec;
@@ -215,18 +257,24 @@ export class Meter {
     reading.mark = mark;
 
     const isLongEnough =
-      chordM >= CHORD_TO_NOISE * noiseM * sqrt(steps) ||
+      chordM >= CHORD_TO_NOISE * noiseM * sqrt(index - anchor) ||
       chordM >= CHORD_M + 2 * noiseM ||
       chordSec >= CHORD_SEC;
-    if (!isLongEnough) reading.anchor = last.anchor;
+    if (isLongEnough) return;
+    reading.anchor = anchor;
+    reading.apex = apex;
   }
 }
 
+/** How far apart two fixes of someone standing can lie. */
+const wanderM = (noiseM: number): number =>
+  STOP_SEC * STILL_M_PER_SEC + min(10 * noiseM, 4 + 2 * noiseM);
+
 /** A skier who is exactly one more stride along has not been away: the clock has jumped. */
-function keepsStride(earlier: Reading | undefined, last: Reading, reading: Reading): boolean {
-  if (!earlier || last.stepSec === 0 || last.stepM < last.stepSec * STRIDE_M_PER_SEC) return false;
-  // A watch that logs by distance makes equal strides at uneven times. A phone keeps a beat.
-  if (Math.abs(earlier.stepSec - last.stepSec) > 0.1 * last.stepSec) return false;
+function keepsStride(last: Reading, reading: Reading): boolean {
+  // Fixes with no accuracy come from a watch, which keeps GPS time and may log by distance.
+  if (reading.fix.acc === undefined) return false;
+  if (last.stepSec === 0 || last.stepM < last.stepSec * STRIDE_M_PER_SEC) return false;
   const offM = Math.hypot(reading.east - last.east, reading.north - last.north);
   return offM < 0.5 * last.stepM;
 }

@@ -56,8 +56,9 @@ export class Timeline {
       const newest = this.entries[this.entries.length - 1]?.t ?? entry.t;
       if (entry.t < newest - EVENT_LAG_MS) {
         // A pause may be dated back on purpose, after a crash. A resume is always dated now.
-        if (!halts(entry)) this.offsetMs += newest - entry.t;
-        entry.t = newest;
+        const t = halts(entry) ? newest : newest + USUAL_INTERVAL_MS;
+        if (!halts(entry)) this.offsetMs += t - entry.t;
+        entry.t = t;
       }
       entry.t = Math.max(entry.t, this.lastEvent?.t ?? entry.t);
       if (this.runningSince !== null) this.ranMs += Math.max(0, entry.t - this.runningSince);

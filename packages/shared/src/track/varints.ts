@@ -9,9 +9,10 @@ const VARINT_CEILING = 128 ** MAX_VARINT_BYTES;
 
 /** Signed integers as zigzag varints. Arithmetic, not shifts, because times pass 32 bits. */
 export function packVarints(values: readonly number[]): Uint8Array {
-  const bytes = new Uint8Array(values.length * MAX_VARINT_BYTES);
+  const count = values.length;
+  const bytes = new Uint8Array(count * MAX_VARINT_BYTES);
   let length = 0;
-  for (let i = 0; i < values.length; i++) {
+  for (let i = 0; i < count; i++) {
     const value = values[i] ?? 0;
     let rest = value < 0 ? -2 * value - 1 : 2 * value;
     while (rest >= 128) {
