@@ -7,7 +7,7 @@ import type { Scheme } from "../types";
 import { font, haloedText, level, zoomAt } from "./drawing";
 import { basemapSource } from "./tiles";
 
-/** The coast is right to a few hundred metres only, so from here in it is just hinted at. */
+/** The coast can be out by hundreds of metres, so from here in it is just hinted at. */
 const ROUGH_COAST_ZOOM = 12.5;
 
 function groundStyle(scheme: Scheme): StyleFunction {

@@ -88,7 +88,8 @@ export class Viewpoint {
 
   private centreOnUser(position: Position): void {
     const view = this.map.getView();
-    if (view.getInteracting()) return;
+    // Moving the centre would cut short the zoom that the user is making.
+    if (this.hasReachedUser && (view.getInteracting() || view.getAnimating())) return;
     if (!this.hasReachedUser && view.getZoom()! < FOLLOW_ZOOM.least)
       view.setZoom(FOLLOW_ZOOM.usual);
     view.setCenter(project(position));

@@ -1,6 +1,7 @@
 import type { Position } from "@ski/shared";
 import type { Coordinate } from "ol/coordinate";
 import { fromLonLat } from "ol/proj";
+import { HALF_SIZE } from "ol/proj/epsg3857";
 import { Circle, Fill, Stroke, Text } from "ol/style";
 import type { Options as TextOptions } from "ol/style/Text";
 import { GROUND_COLOURS } from "../look";
@@ -25,7 +26,7 @@ export const level = (name: (typeof STACK)[number]): number => STACK.indexOf(nam
 export const project = (position: Position): Coordinate => fromLonLat(position);
 
 /** Map units a pixel at zoom 0. */
-const WORLD_RESOLUTION = 156543.03392804097;
+const WORLD_RESOLUTION = (2 * HALF_SIZE) / 256;
 export const zoomAt = (resolution: number): number => Math.log2(WORLD_RESOLUTION / resolution);
 
 /** A third device pixel more than doubles the drawing, and shows no more. */

@@ -92,10 +92,10 @@ map.on("rendercomplete", () => {
   const view = map.getView();
   if (view.getAnimating() || view.getInteracting()) return;
   // This also fires when the last tile has loaded but waits for the next frame to be drawn.
-  const then = { frames, obeyed };
+  const then = { frames, obeyed, camera: viewpoint.camera() };
   requestAnimationFrame(() => {
     if (frames !== then.frames || obeyed !== then.obeyed) return;
-    tellHost({ type: "drawn", camera: viewpoint.camera(), obeyed });
+    tellHost({ type: "drawn", camera: then.camera, obeyed });
   });
 });
 

@@ -51,15 +51,25 @@ async function featuresOf(address: TileAddress): Promise<RenderFeature[]> {
   return [];
 }
 
+const RETRY_MS = 10_000;
+let retry: ReturnType<typeof setTimeout> | undefined;
+
+/** Each of the three caches remembers a failed read. */
+function startAfresh(): void {
+  archive = openArchive();
+  decoded.clear();
+  basemapSource.refresh();
+}
+
 async function load(tile: VectorTile<RenderFeature>): Promise<void> {
   const [z = 0, x = 0, y = 0] = tile.getTileCoord();
   try {
     tile.setFeatures(await featuresOf({ z, x, y }));
   } catch {
-    // Trails still draw. Both caches would remember the failure, so the next tile starts afresh.
-    archive = openArchive();
-    decoded.clear();
+    // Trails still draw meanwhile.
     tile.setState(TileState.ERROR);
+    clearTimeout(retry);
+    retry = setTimeout(startAfresh, RETRY_MS);
   }
 }
 

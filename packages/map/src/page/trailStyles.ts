@@ -12,8 +12,12 @@ function perTone<Value>(make: (tone: TrailTone) => Value): (feature: FeatureLike
   return (feature) => made.get(toneOf(feature))!;
 }
 
-/** Further out than this, full-width lines would run together. */
-const FULL_WIDTH_ZOOM = 13;
+/** Lines are thinner further out, where full widths would run together. */
+const WIDTH_STEPS = [
+  { fromZoom: 15, scale: 1 },
+  { fromZoom: 13, scale: 0.8 },
+  { fromZoom: 0, scale: 0.65 },
+];
 
 export function lineStyle(scheme: Scheme): StyleFunction {
   const casing = TRAIL_CASING[scheme];
@@ -32,8 +36,9 @@ export function lineStyle(scheme: Scheme): StyleFunction {
         }),
       ].map((stroke) => new Style({ stroke, zIndex: rank }));
     });
-  const [thin, full] = [scaled(0.65), scaled(1)];
-  return (feature, resolution) => (zoomAt(resolution) < FULL_WIDTH_ZOOM ? thin : full)(feature);
+  const steps = WIDTH_STEPS.map(({ fromZoom, scale }) => ({ fromZoom, style: scaled(scale) }));
+  return (feature, resolution) =>
+    steps.find(({ fromZoom }) => zoomAt(resolution) >= fromZoom)?.style(feature);
 }
 
 /** Further out than this, full-size pins would hide the country. */

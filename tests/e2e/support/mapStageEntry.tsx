@@ -15,6 +15,7 @@ let onDrawn = () => {};
 
 const stage = {
   handle,
+  readTiles,
   /** Presses and the end of following, in order. */
   events: [] as unknown[],
   /** Resolves when the map has drawn the change. */
