@@ -1,3 +1,4 @@
 // The catalogue of all text, one file per subject, each in English and Swedish.
+export { basemap } from "./basemap";
 export { common } from "./common";
 export { outbox } from "./outbox";

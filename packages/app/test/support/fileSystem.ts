@@ -5,6 +5,8 @@ export const disk = { files: new Map<string, Buffer>(), isFull: false };
 
 export const Paths = { document: "file:///documents", cache: "file:///cache" };
 
+export const FileMode = { ReadOnly: "r" };
+
 class Entry {
   uri: string;
   constructor(...parts) {
@@ -34,6 +36,16 @@ export class File extends Entry {
     if (disk.isFull) throw new Error("ENOSPC (No space left on device)");
     const before = this.content();
     disk.files.set(this.uri, Buffer.concat([...(append ? [before] : []), Buffer.from(content)]));
+  }
+  open(mode) {
+    if (mode !== FileMode.ReadOnly) throw new Error("The app's bundle cannot be written to");
+    const content = this.content();
+    return {
+      offset: 0,
+      readBytes(length) {
+        return Uint8Array.from(content.subarray(this.offset, (this.offset += length)));
+      },
+    };
   }
   async text() {
     return this.content().toString();

@@ -17,6 +17,8 @@ jest.mock("@react-native-community/netinfo", () =>
   jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 
+jest.mock("react-native-webview", () => jest.requireActual("./webView"));
+
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 
 jest.mock("expo-secure-store", () => {

@@ -52,8 +52,8 @@ const DETAIL_LAYERS = ["forest", "water", "stream", "road", "place"] satisfies B
 function tilemakerConfig() {
   const { regional, nearTrails } = TILE_ZOOMS;
   const zooms = { minzoom: regional, maxzoom: nearTrails };
-  // In degrees, at the level above the deepest; it doubles with each level further out.
-  const simplify = { simplify_below: nearTrails, simplify_level: 0.00005, simplify_ratio: 2 };
+  // In degrees, at the deepest level; it doubles with each level further out.
+  const simplify = { simplify_below: nearTrails + 1, simplify_level: 0.000025, simplify_ratio: 2 };
   return {
     layers: Object.fromEntries(DETAIL_LAYERS.map((layer) => [layer, { ...zooms, ...simplify }])),
     settings: {
