@@ -159,3 +159,11 @@ test("after any run of imports, just the last is listed and every id ever given 
   );
   for (const id of given) expect((await open(id)).id).toBe(id);
 });
+
+test("a catalogue in format 1 loads with every field", async () => {
+  const frozen = await Bun.file(`${import.meta.dir}/fixtures/catalogue-1.json`).json();
+  await api.admin("load-catalogue", frozen);
+  const { wayIds, ...trail } = frozen.trails[0];
+  const county = await api.guest("listTrails", { query: { county: "Dalarnas län" } });
+  expect(county).toMatchObject({ items: [trail], facilities: frozen.facilities });
+});

@@ -8,7 +8,7 @@ const coverage = z.object({
   /** OpenStreetMap's admin_level for each. */
   countyLevel: z.int(),
   municipalityLevel: z.int(),
-  counties: z.array(z.string().normalize()).min(1),
+  counties: z.array(z.string().normalize("NFKC").trim()).min(1),
 });
 export type Coverage = z.infer<typeof coverage>;
 

@@ -4,11 +4,12 @@ import { parse } from "csv-parse/sync";
 import { z } from "zod";
 import type { PlacedDraft } from "../catalogue/draft";
 import { statedLengthM, withoutLength } from "../catalogue/names";
+import { BadInput } from "../errors";
 import { isRollerskiName } from "../extract/tags";
 
 const figure = z
   .string()
-  .regex(/^\d+(\.\d+)?$/)
+  .regex(/^\d+(\.\d+)?$/, "not a plain number")
   .transform(Number);
 const row = z.object({
   type: z.enum(["ski_track", "lit_exercise_track"]),
@@ -18,7 +19,6 @@ const row = z.object({
   lat: figure,
   lon: figure,
   length_km: figure,
-  surface: z.string(),
   osm_url: z.string().regex(/\/way\/\d+$/),
 });
 
@@ -60,6 +60,16 @@ function draftsOf(track: z.infer<typeof row>): PlacedDraft[] {
 
 export async function readTrackRows(path: string): Promise<PlacedDraft[]> {
   const text = new TextDecoder("utf-8", { fatal: true }).decode(await readFile(path));
-  const rows: unknown = parse(text, { columns: true, trim: true, skip_empty_lines: true });
-  return z.array(row).min(1).parse(rows).flatMap(draftsOf);
+  const records: unknown = parse(text, {
+    columns: (names: string[]) => names.map((name) => name.toLowerCase()),
+    record_delimiter: ["\r\n", "\n", "\r"],
+    trim: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+  });
+  const rows = z.array(row).min(1, "no rows").safeParse(records);
+  if (rows.success) return rows.data.flatMap(draftsOf);
+  const [{ path: [index, column] = [], message } = {}] = rows.error.issues;
+  const where = column ? `, record ${Number(index) + 1}, ${String(column)}` : "";
+  throw new BadInput(`${path}${where}: ${message}. It must be comma-separated, with a header row.`);
 }

@@ -21,7 +21,7 @@ export interface Stored {
   location: Point;
 }
 
-export interface StoredTrail extends Stored {
+export interface KnownTrail extends Stored {
   kind: Mode;
   facilityId: string;
   wayIds: number[];
@@ -102,7 +102,7 @@ const isPinReplacedBy = (source: Catalogue["source"], stored: Stored) =>
 /** A trail is known by its id, else by at least half of its ways, else, if a pin, by its place. */
 export function succeedTrails(
   { source, trails }: Catalogue,
-  stored: StoredTrail[],
+  stored: KnownTrail[],
   idsInUse: string[],
 ): Succession {
   const byId = new Map(trails.map((trail) => [trail.id, trail]));
@@ -146,7 +146,7 @@ export function succeedFacilities(
   { source, facilities, trails }: Catalogue,
   stored: Stored[],
   idsInUse: string[],
-  moved: { from: StoredTrail[]; by: Succession },
+  moved: { from: KnownTrail[]; by: Succession },
 ): Succession {
   const facilityOf = new Map(
     trails.map((trail) => [moved.by.idOf.get(trail.id), trail.facilityId]),
