@@ -2,3 +2,5 @@
 export { basemap } from "./basemap";
 export { common } from "./common";
 export { outbox } from "./outbox";
+export { flags } from "./flags";
+export { paging } from "./paging";

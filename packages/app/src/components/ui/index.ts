@@ -9,6 +9,7 @@ export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { ListRow } from "./ListRow";
 export { Notice } from "./Notice";
+export { PagedList } from "./PagedList";
 export { Pill } from "./Pill";
 export { QueryStatus } from "./QueryStatus";
 export { Screen } from "./Screen";
