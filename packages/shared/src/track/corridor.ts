@@ -27,14 +27,18 @@ export class Corridor {
   readonly scale: number;
   private readonly xs: number[] = [];
   private readonly ys: number[] = [];
+  /** Metres along the track at each point; comparable only within a stretch. */
+  private readonly along: number[] = [];
   private readonly stretches: Stretch[] = [];
+  private lastHit: Stretch | undefined;
   private cells: Map<number, Stretch[]> | undefined;
 
   constructor(
     track: Track,
     private readonly reachM: number,
   ) {
-    const { xs, ys, stretches } = this;
+    const { xs, ys, along, stretches } = this;
+    let alongM = 0;
     const scale = (this.scale = metresPerDegreeEast(track.find((s) => s[0])?.[0]?.lat ?? 0));
     for (const segment of track) {
       let stretch: Stretch | undefined;
@@ -57,7 +61,9 @@ export class Corridor {
           if (y < stretch.south) stretch.south = y;
           if (y > stretch.north) stretch.north = y;
           lengthM += stepM;
+          alongM += stepM;
         } else stretch = undefined;
+        along.push(alongM);
         lastX = x;
         lastY = y;
         lastT = t;
@@ -86,17 +92,29 @@ export class Corridor {
       floor(x / CELL_M) * ROWS + floor(y / CELL_M),
     );
     if (!stretches) return false;
-    const { xs, ys } = this;
-    const reachSquared = this.reachM * this.reachM;
-    for (const { from, to, west, south, east, north } of stretches) {
-      if (x < west || x > east || y < south || y > north) continue;
-      for (let i = from; i < to; i++) {
-        const fromX = xs[i] ?? 0;
-        const fromY = ys[i] ?? 0;
-        const dx = (xs[i + 1] ?? 0) - fromX;
-        const dy = (ys[i + 1] ?? 0) - fromY;
-        if (squaredDistanceToPiece(x - fromX, y - fromY, dx, dy) <= reachSquared) return true;
-      }
+    // A trail tends to stay beside the stretch that it was beside, however many laps pass there.
+    if (this.lastHit && this.reaches(this.lastHit, x, y)) return true;
+    for (const stretch of stretches) {
+      if (x < stretch.west || x > stretch.east || y < stretch.south || y > stretch.north) continue;
+      if (!this.reaches(stretch, x, y)) continue;
+      this.lastHit = stretch;
+      return true;
+    }
+    return false;
+  }
+
+  private reaches({ from, to }: Stretch, x: number, y: number): boolean {
+    const { xs, ys, along, reachM } = this;
+    for (let i = from; i < to; i++) {
+      const fromX = xs[i] ?? 0;
+      const fromY = ys[i] ?? 0;
+      const dx = (xs[i + 1] ?? 0) - fromX;
+      const dy = (ys[i + 1] ?? 0) - fromY;
+      const squared = squaredDistanceToPiece(x - fromX, y - fromY, dx, dy);
+      if (squared <= reachM * reachM) return true;
+      // Steps too short to close the distance that is left need no look.
+      const hopeless = (along[i + 1] ?? 0) + sqrt(squared) - reachM;
+      while (i + 2 <= to && (along[i + 2] ?? 0) < hopeless) i++;
     }
     return false;
   }
