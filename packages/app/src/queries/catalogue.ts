@@ -1,0 +1,91 @@
+import { LIMITS, type Mode } from "@ski/shared";
+import { useQuery, type FetchStatus } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useStore } from "zustand";
+import { api } from "@/services/api";
+import { catalogue } from "@/services/trails";
+import { hasAll, pathOf } from "@/services/trails/createMirror";
+import { useConnection } from "@/stores/connection";
+
+const TYPING_PAUSE_MS = 200;
+
+/**
+ * Reads the phone's copy, and again whenever a county arrives. What was read last stays on show
+ * meanwhile, as long as `subject` is the same; `detail` is for what may differ.
+ */
+export function useCatalogue<Data>(subject: string, read: () => Promise<Data>, detail?: unknown) {
+  const files = useStore(catalogue.state, ({ held }) => held.map(pathOf).join());
+  return useQuery({
+    queryKey: ["catalogue", subject, detail, files],
+    queryFn: read,
+    placeholderData: (data, query) => (query?.queryKey[1] === subject ? data : undefined),
+    networkMode: "always",
+    staleTime: Infinity,
+    gcTime: 0,
+    structuralSharing: false,
+  });
+}
+
+/** How far the copying has come, in the shape that `QueryStatus` takes. */
+export function useCatalogueStatus(kind: Mode) {
+  const isOnline = useConnection((state) => state.isOnline);
+  const isComplete = useStore(catalogue.state, (state) => hasAll(state, kind));
+  const isSyncing = useStore(catalogue.state, (state) => state.isSyncing);
+  const error = useStore(catalogue.state, (state) => state.failure);
+  const checkedAt = useStore(catalogue.state, (state) => state.checkedAt);
+  useEffect(() => {
+    if (!isComplete) void catalogue.sync();
+  }, [isComplete, kind]);
+  const fetchStatus: FetchStatus = !isOnline ? "paused" : isSyncing ? "fetching" : "idle";
+  return { isComplete, checkedAt, fetchStatus, error, refetch: catalogue.sync };
+}
+
+/**
+ * A facility with its trails, shortest first. `data` is undefined until that is known (show
+ * `QueryStatus`), and null if the facility has no trails of the kind.
+ */
+export function useFacility(id: string, kind: Mode = "ski") {
+  const status = useCatalogueStatus(kind);
+  const { data, isFetching } = useCatalogue(`facility/${kind}/${id}`, () =>
+    catalogue.facility(id, kind),
+  );
+  return { ...status, data: data ?? (status.isComplete && !isFetching ? null : undefined) };
+}
+
+function useAfterPause(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+/**
+ * Searches as the user types. The phone's copy answers first and the server's answer replaces it,
+ * since only the server knows which towns are not covered. `data` is undefined until there is an
+ * answer (show `QueryStatus`), and `savedAt` is set when the server cannot be asked.
+ */
+export function useFacilitySearch(text: string) {
+  const q = useAfterPause(text.trim().slice(0, LIMITS.searchChars));
+  const { isComplete, checkedAt } = useCatalogueStatus("ski");
+  const saved = useCatalogue("search", async () => (q ? catalogue.search(q) : null), q);
+  const server = useQuery({
+    queryKey: ["facilities", q],
+    queryFn: () => api("searchFacilities", { query: { q } }),
+    enabled: q !== "",
+    gcTime: 60_000,
+  });
+
+  const answer = server.data;
+  const isCutOff = !answer && (server.isPaused || server.isError);
+  const isSavedUseful = saved.data?.items.length || (isCutOff && isComplete);
+  const { fetchStatus, error, refetch } = server;
+  return {
+    data: answer ?? (isSavedUseful ? (saved.data ?? undefined) : undefined),
+    savedAt: isCutOff ? checkedAt : null,
+    fetchStatus,
+    error,
+    refetch,
+  };
+}
