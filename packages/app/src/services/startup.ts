@@ -6,18 +6,20 @@ import { useConnection } from "@/stores/connection";
 import { loadStoredStates } from "@/stores/storedState";
 import { credentials } from "./api";
 import { outbox } from "./outbox";
+import { catalogue } from "./trails";
 
 const SEND_EVERY_MS = 10_000;
 
 /** Reads everything that is kept on the phone: at launch, and again after it is wiped. */
 export async function loadFromPhone(): Promise<void> {
-  await Promise.all([credentials.load(), outbox.load(), loadStoredStates()]);
+  await Promise.all([credentials.load(), outbox.load(), loadStoredStates(), catalogue.load()]);
   await loadOfflineCache();
 }
 
 /** Runs at launch, on coming back to the app, on reconnecting and on signing in. */
 function catchUp(): void {
   void outbox.flush();
+  void catalogue.sync();
 }
 
 /** Keeps the phone and the server in step while the app is open. Returns how to stop. */
