@@ -4,3 +4,4 @@ export { common } from "./common";
 export { outbox } from "./outbox";
 export { flags } from "./flags";
 export { paging } from "./paging";
+export { account } from "./account";

@@ -1,0 +1,54 @@
+import { useNavigation } from "expo-router";
+import { useEffect, useState } from "react";
+import { goBack } from "@/components/shell/navigation";
+import { Button, EmptyState, Screen } from "@/components/ui";
+import { resumeAfterSignIn } from "@/services/account/requireSignIn";
+import { credentials } from "@/services/api";
+import { showToast } from "@/stores/toast";
+import * as strings from "@/strings";
+import { RecoverForm } from "./RecoverForm";
+import { RecoveryCode } from "./RecoveryCode";
+import { SignInForm } from "./SignInForm";
+import { SignUpForm } from "./SignUpForm";
+import type { Step, StepProps } from "./steps";
+
+const FORMS = { signIn: SignInForm, signUp: SignUpForm, recover: RecoverForm };
+
+/** Every way in is a step of this one screen, so that one step back is where the user came from. */
+export function EntryScreen({ firstStep }: { firstStep: Step }) {
+  const { account, common } = strings;
+  const navigation = useNavigation();
+  const [{ user, expired }] = useState(credentials.state.getState);
+  const [{ step, username }, setStep] = useState({
+    step: firstStep,
+    username: user?.username ?? "",
+  });
+  const [newCode, setNewCode] = useState<{ code: string; onSaved: () => void }>();
+  useEffect(() => resumeAfterSignIn, []);
+
+  const onEntered: StepProps["onEntered"] = async ({ user, recoveryCode: code }) => {
+    if (code) await new Promise<void>((onSaved) => setNewCode({ code, onSaved }));
+    showToast(account.signedInAs(user.displayName));
+    // On a slow signal the user may have left already.
+    if (navigation.isFocused()) goBack();
+  };
+
+  if (user && !expired) {
+    return (
+      <Screen title={account.signIn}>
+        <EmptyState icon="person-circle-outline" title={account.signedInAs(user.displayName)}>
+          <Button label={common.close} onPress={goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (newCode) return <RecoveryCode {...newCode} replacesOld={step === "recover"} />;
+  const Form = FORMS[step];
+  return (
+    <Form
+      username={username}
+      goTo={(step, username) => setStep({ step, username })}
+      onEntered={onEntered}
+    />
+  );
+}
