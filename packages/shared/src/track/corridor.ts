@@ -1,6 +1,11 @@
 import type { Bounds } from "../schemas/common";
 import { isGap } from "./fixes";
-import { METRES_PER_DEGREE, metresPerDegreeEast, squaredDistanceToPiece } from "./geo";
+import {
+  boundsOverlap,
+  METRES_PER_DEGREE,
+  metresPerDegreeEast,
+  squaredDistanceToPiece,
+} from "./geo";
 import type { Track } from "./types";
 
 const CELL_M = 64;
@@ -8,6 +13,8 @@ const CELL_M = 64;
 const ROWS = 2 ** 19;
 /** No step of a recording is this long; one in a foreign track would fill a vast grid. */
 const LONGEST_STEP_M = 2000;
+/** The box around a long tour holds many trails that the boxes around its parts do not. */
+const PARTS = 16;
 const { floor, min, max, sqrt } = Math;
 
 /** Consecutive points of the track, and the box within reach of them. */
@@ -22,9 +29,10 @@ interface Stretch {
 
 /** The ground within `reachM` of a track, less its gaps, indexed by a grid in metres. */
 export class Corridor {
-  readonly bounds: Bounds;
   /** Metres in a degree of longitude here. */
   readonly scale: number;
+  private readonly bounds: Bounds;
+  private readonly parts: Bounds[] = [];
   private readonly xs: number[] = [];
   private readonly ys: number[] = [];
   /** Metres along the track at each point; comparable only within a stretch. */
@@ -70,19 +78,22 @@ export class Corridor {
       }
     }
 
-    let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
     for (const stretch of stretches) {
-      west = min(west, (stretch.west -= reachM));
-      south = min(south, (stretch.south -= reachM));
-      east = max(east, (stretch.east += reachM));
-      north = max(north, (stretch.north += reachM));
+      stretch.west -= reachM;
+      stretch.south -= reachM;
+      stretch.east += reachM;
+      stretch.north += reachM;
     }
-    this.bounds = [
-      west / scale,
-      south / METRES_PER_DEGREE,
-      east / scale,
-      north / METRES_PER_DEGREE,
-    ];
+    this.bounds = this.boundsAround(stretches);
+    const size = Math.ceil(stretches.length / PARTS);
+    for (let from = 0; from < stretches.length; from += size) {
+      this.parts.push(this.boundsAround(stretches.slice(from, from + size)));
+    }
+  }
+
+  /** False if nothing in the box can lie in the corridor. */
+  mayTouch(box: Bounds): boolean {
+    return boundsOverlap(box, this.bounds) && this.parts.some((part) => boundsOverlap(box, part));
   }
 
   holds(lon: number, lat: number): boolean {
@@ -117,6 +128,18 @@ export class Corridor {
       while (i + 2 <= to && (along[i + 2] ?? 0) < hopeless) i++;
     }
     return false;
+  }
+
+  private boundsAround(stretches: Stretch[]): Bounds {
+    let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+    for (const stretch of stretches) {
+      west = min(west, stretch.west);
+      south = min(south, stretch.south);
+      east = max(east, stretch.east);
+      north = max(north, stretch.north);
+    }
+    const { scale } = this;
+    return [west / scale, south / METRES_PER_DEGREE, east / scale, north / METRES_PER_DEGREE];
   }
 
   private grid(): Map<number, Stretch[]> {

@@ -2,7 +2,7 @@ import { LIMITS } from "../limits";
 import type { Bounds, LineGeometry, Position } from "../schemas/common";
 import type { SkiedTrail } from "../schemas/sessions";
 import { Corridor } from "./corridor";
-import { boundsOf, boundsOverlap, linesOf, METRES_PER_DEGREE } from "./geo";
+import { boundsOf, linesOf, METRES_PER_DEGREE } from "./geo";
 import type { Track } from "./types";
 
 const NEAR_M = 25;
@@ -26,10 +26,10 @@ export interface MatchableTrail {
  */
 export function matchTrails(track: Track, trails: readonly MatchableTrail[]): SkiedTrail[] {
   const corridor = new Corridor(track, NEAR_M);
-  const reaches = (line: Position[]) => boundsOverlap(boundsOf(line), corridor.bounds);
+  const reaches = (line: Position[]) => corridor.mayTouch(boundsOf(line));
   const skied = [];
   for (const { id, name, geometry, bounds } of trails) {
-    if (!geometry || (bounds && !boundsOverlap(bounds, corridor.bounds))) continue;
+    if (!geometry || (bounds && !corridor.mayTouch(bounds))) continue;
     const lines = linesOf(geometry);
     if (!bounds && !lines.some(reaches)) continue;
     const { coveredM, share } = coverageOf(lines, corridor);
