@@ -5,3 +5,4 @@ export { outbox } from "./outbox";
 export { flags } from "./flags";
 export { paging } from "./paging";
 export { account } from "./account";
+export { sessions } from "./sessions";

@@ -5,7 +5,10 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-interface Props extends Pick<PressableProps, "role" | "aria-checked" | "disabled"> {
+interface Props extends Pick<
+  PressableProps,
+  "role" | "aria-checked" | "aria-expanded" | "disabled"
+> {
   title: string;
   detail?: string;
   icon?: IconName;

@@ -1,0 +1,14 @@
+import { configure, render, screen } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { store } from "expo-router/build/global-state/router-store";
+import { getMockContext } from "expo-router/testing-library";
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Opens the whole app at a route. Not `renderRouter`: its fake timers starve a real server. */
+export async function renderApp(location = "/") {
+  process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
+  const app = render(<ExpoRoot context={getMockContext("./app")} location={location} />);
+  await screen.findAllByTestId("connection-state");
+  return { ...app, getPathname: () => store.getRouteInfo().pathname };
+}
