@@ -1,1 +1,3 @@
+// First, because it defines the background location task.
+import "./src/services/recording";
 import "expo-router/entry";

@@ -1,4 +1,5 @@
 // What an adapter and its web twin both provide, so that services can be handed either.
+import type { Fix } from "@ski/shared/track";
 
 /** Small items only: Android holds 6 MB in all. */
 export interface KeyValueStore {
@@ -33,4 +34,23 @@ export interface FileToShare {
   name: string;
   mimeType: string;
   text: string;
+}
+
+export interface LocationAccess {
+  /** "unasked": a request would show the system's prompt. "denied": only settings can help. */
+  permission: "granted" | "unasked" | "denied";
+  /** False when the user shares only an approximate position. */
+  isPrecise: boolean;
+  isSwitchedOn: boolean;
+}
+
+/** The stream of fixes that goes on with the screen off. */
+export interface Tracker {
+  access(): Promise<LocationAccess>;
+  /** Starts afresh if it is running already. */
+  start(): Promise<void>;
+  /** Delivers what the phone still holds first. Does nothing if it is not running. */
+  stop(): Promise<void>;
+  /** Sets the one receiver. The phone stays awake until the promise settles. */
+  deliverTo(receive: (fixes: Fix[]) => Promise<void>): void;
 }

@@ -6,6 +6,8 @@ import { useConnection } from "@/stores/connection";
 import { loadStoredStates } from "@/stores/storedState";
 import { credentials } from "./api";
 import { outbox } from "./outbox";
+import { recorder } from "./recording";
+import { watchOverRecording } from "./recording/watchOver";
 import { catalogue } from "./trails";
 
 const SEND_EVERY_MS = 10_000;
@@ -13,6 +15,7 @@ const SEND_EVERY_MS = 10_000;
 /** Reads everything that is kept on the phone: at launch, and again after it is wiped. */
 export async function loadFromPhone(): Promise<void> {
   await Promise.all([credentials.load(), outbox.load(), loadStoredStates(), catalogue.load()]);
+  await recorder.load();
   await loadOfflineCache();
 }
 
@@ -44,6 +47,7 @@ export function keepInStep(): () => void {
     }
   });
 
+  const stopWatchingRecording = watchOverRecording();
   const timer = setInterval(outbox.flush, SEND_EVERY_MS);
   catchUp();
 
@@ -51,6 +55,7 @@ export function keepInStep(): () => void {
     stopConnection();
     appState.remove();
     stopAccount();
+    stopWatchingRecording();
     clearInterval(timer);
   };
 }

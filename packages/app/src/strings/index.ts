@@ -6,3 +6,4 @@ export { flags } from "./flags";
 export { paging } from "./paging";
 export { account } from "./account";
 export { sessions } from "./sessions";
+export { recording } from "./recording";

@@ -19,6 +19,14 @@ jest.mock("@react-native-community/netinfo", () =>
 
 jest.mock("react-native-webview", () => jest.requireActual("./webView"));
 
+jest.mock("expo-location", () => jest.requireActual("./location").location);
+jest.mock("expo-task-manager", () => jest.requireActual("./location").taskManager);
+
+jest.mock("expo-haptics", () => ({
+  ImpactFeedbackStyle: { Heavy: "heavy" },
+  impactAsync: jest.fn(async () => {}),
+}));
+
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 
 jest.mock("expo-secure-store", () => {

@@ -1,0 +1,1 @@
+export const hapticTick = (): void => void navigator.vibrate?.(30);

@@ -1,0 +1,65 @@
+// What the recording buttons do, wherever they are.
+import { router } from "expo-router";
+import { hapticTick } from "@/device/haptics";
+import { openLocationSettings, requestLocationAccess } from "@/device/location";
+import { askToConfirm } from "@/stores/confirmation";
+import { sportToRecord } from "@/stores/settings";
+import { showError, showProblem } from "@/stores/toast";
+import * as strings from "@/strings";
+import { recorder } from ".";
+
+export function showRecordTab(): void {
+  if (router.canDismiss()) router.dismissTo("/record");
+  else router.navigate("/record");
+}
+
+export const showSummary = (): void => router.navigate("/summary");
+
+export async function showLocationSettings(): Promise<void> {
+  if (!(await openLocationSettings())) showProblem(strings.recording.settingsByHand);
+}
+
+/** Shows the system's prompt if there is one to show, and explains a denial. */
+export async function obtainLocation(): Promise<boolean> {
+  const { permission } = await requestLocationAccess();
+  if (permission === "granted") return true;
+  if (await askToConfirm(strings.recording.denied)) await showLocationSettings();
+  return false;
+}
+
+let isStarting = false;
+
+/** The one tap. With a recording open already, it only goes there. */
+export async function startRecording(): Promise<void> {
+  if (recorder.state.getState().recording) return showRecordTab();
+  if (isStarting) return;
+  isStarting = true;
+  try {
+    if (!(await obtainLocation())) return;
+    void recorder.start(sportToRecord());
+    hapticTick();
+    showRecordTab();
+  } catch (error) {
+    showError(error);
+  } finally {
+    isStarting = false;
+  }
+}
+
+export function pauseRecording(): void {
+  hapticTick();
+  void recorder.pause();
+}
+
+/** After a pause, a stop or a restart. */
+export function resumeRecording(): void {
+  hapticTick();
+  void recorder.resume();
+  showRecordTab();
+}
+
+export async function stopRecording(): Promise<void> {
+  hapticTick();
+  await recorder.stop();
+  if (recorder.state.getState().recording?.status === "stopped") showSummary();
+}

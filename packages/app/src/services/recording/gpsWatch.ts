@@ -1,0 +1,68 @@
+import { MAX_ACCURACY_M, type Fix } from "@ski/shared/track";
+import type { LocationAccess, Tracker } from "../../device/types";
+
+/** Longer than the phone holds fixes back while the screen is off. */
+export const SILENCE_MS = 20_000;
+
+export type GpsState =
+  | "good"
+  /** Just started, and no fix yet. */
+  | "waiting"
+  /** Started a while ago, and still no fix. */
+  | "silent"
+  /** Fixes come, but too inaccurate to count. */
+  | "weak"
+  | "lost"
+  | "switchedOff"
+  | "approximate"
+  | "notAllowed";
+
+const isUsable = (access: LocationAccess) => access.permission === "granted" && access.isSwitchedOn;
+
+/** Keeps the phone's GPS on exactly while it is wanted, and tells how it is doing. */
+export function createGpsWatch(tracker: Tracker, now: () => number, isWanted: () => boolean) {
+  let access: LocationAccess = { permission: "granted", isPrecise: true, isSwitchedOn: true };
+  let isRunning = false;
+  let wantedSince: number | null = null;
+  let heard: { at: number; isAccurate: boolean } | null = null;
+  let turn = Promise.resolve();
+
+  async function switchOn(): Promise<void> {
+    const before = access;
+    access = await tracker.access();
+    // A phone ends the stream when access goes, and does not restart it when access returns.
+    if (!isUsable(access) || access.isPrecise !== before.isPrecise) isRunning = false;
+    if (isRunning || access.permission !== "granted") return;
+    await tracker.start();
+    isRunning = access.isSwitchedOn;
+  }
+
+  async function switchOff(): Promise<void> {
+    isRunning = false;
+    await tracker.stop();
+  }
+
+  return {
+    /** Never rejects: a failure shows as silence, and the next call tries again. */
+    align(): Promise<void> {
+      if (isWanted()) wantedSince ??= now();
+      else wantedSince = heard = null;
+      turn = turn.then(() => (isWanted() ? switchOn() : switchOff())).catch(() => {});
+      return turn;
+    },
+
+    hear({ t, acc = MAX_ACCURACY_M }: Fix): void {
+      const isFromCache = !heard && t < (wantedSince ?? Infinity);
+      if (!isFromCache) heard = { at: now(), isAccurate: acc > 0 && acc <= MAX_ACCURACY_M };
+    },
+
+    state(): GpsState {
+      if (!access.isSwitchedOn) return "switchedOff";
+      if (access.permission !== "granted") return "notAllowed";
+      if (!access.isPrecise) return "approximate";
+      const isSilent = now() - (heard?.at ?? wantedSince ?? Infinity) > SILENCE_MS;
+      if (!heard) return isSilent ? "silent" : "waiting";
+      return isSilent ? "lost" : heard.isAccurate ? "good" : "weak";
+    },
+  };
+}
