@@ -38,26 +38,37 @@ function serializeNewest({ clientState, ...client }: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-const persister = createAsyncStoragePersister({
-  key: "cache/queries.json",
-  storage: { getItem: files.readText, setItem: files.write, removeItem: files.remove },
-  serialize: serializeNewest,
-});
+/** Saves are throttled, so one can come due after the account has changed or been deleted. */
+const persisterUntil = (signal: AbortSignal) =>
+  createAsyncStoragePersister({
+    key: "cache/queries.json",
+    storage: {
+      getItem: (path) => files.readText(path).then((text) => (signal.aborted ? null : text)),
+      setItem: (path, text) => (signal.aborted ? undefined : files.write(path, text)),
+      removeItem: files.remove,
+    },
+    serialize: serializeNewest,
+  });
 
-let stopSaving: (() => void) | undefined;
+let saving: AbortController | undefined;
+
+export const stopSavingOfflineCache = (): void => saving?.abort();
 
 /** Replaces what is in memory with what is saved for whoever is signed in, and keeps it saved. */
 export async function loadOfflineCache(): Promise<void> {
+  stopSavingOfflineCache();
+  const { signal } = (saving = new AbortController());
   // A cache written for another account, or in another format, is dropped rather than shown.
-  const options = { queryClient, persister, buster: `1:${credentials.userId()}` };
-  stopSaving?.();
+  const buster = `1:${credentials.userId()}`;
+  const options = { queryClient, persister: persisterUntil(signal), buster };
   queryClient.removeQueries({ type: "inactive" });
   void queryClient.resetQueries();
   // It is only a cache: the library removes a torn file, and everything loads afresh.
   await persistQueryClientRestore({ ...options, maxAge: KEPT_FOR_MS }).catch(() => {});
-  stopSaving?.();
-  stopSaving = persistQueryClientSubscribe({
+  if (signal.aborted) return;
+  const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
   });
+  signal.addEventListener("abort", unsubscribe);
 }

@@ -20,8 +20,9 @@ export async function loadFromPhone(): Promise<void> {
 }
 
 /** Runs at launch, on coming back to the app, on reconnecting and on signing in. */
-function catchUp(): void {
+export function catchUp(): void {
   void outbox.flush();
+  void credentials.refresh();
   void catalogue.sync();
 }
 
@@ -42,9 +43,7 @@ export function keepInStep(): () => void {
   const stopAccount = credentials.state.subscribe((account, before) => {
     const changedUser = account.user?.id !== before.user?.id;
     if (changedUser) void loadOfflineCache();
-    if (changedUser || (before.expired && !account.expired)) {
-      void outbox.retryAfterSignIn().finally(catchUp);
-    }
+    if (changedUser || (before.expired && !account.expired)) catchUp();
   });
 
   const stopWatchingRecording = watchOverRecording();

@@ -2,15 +2,14 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { credentials } from "@/services/api";
 import { outbox } from "@/services/outbox";
-import type { OutboxItem } from "@/services/outbox/createOutbox";
+import { isShownTo, type OutboxItem } from "@/services/outbox/createOutbox";
 import type { Write, WriteKind } from "@/services/outbox/writes";
 
 function useOwnItems(matches: (item: OutboxItem) => boolean): OutboxItem[] {
-  const userId = useStore(credentials.state, (state) => state.user?.id);
-  const isOwn = ({ authorId }: OutboxItem) => authorId === null || authorId === userId;
+  const userId = useStore(credentials.state, (state) => state.user?.id ?? null);
   return useStore(
     outbox.state,
-    useShallow(({ items }) => items.filter((item) => isOwn(item) && matches(item))),
+    useShallow(({ items }) => items.filter((item) => isShownTo(userId, item) && matches(item))),
   );
 }
 

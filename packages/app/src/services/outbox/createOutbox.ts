@@ -1,4 +1,4 @@
-import { isFinalRefusal, type ErrorCode } from "@ski/shared";
+import { isFinalRefusal, Refusal, type ErrorCode } from "@ski/shared";
 import { createStore } from "zustand/vanilla";
 import type { KeyValueStore } from "@/device/types";
 import type { Credentials } from "../account/createCredentials";
@@ -41,12 +41,19 @@ const keyOf = ({ authorId, write, id }: OutboxItem) =>
 
 const inOrder = (items: OutboxItem[]) => items.sort((a, b) => a.order - b.order);
 
+const isUpload = ({ write }: OutboxItem) => write.kind === "session";
+
+/** A guest's writes belong to whoever holds the phone. */
+export const isShownTo = (userId: string | null, { authorId }: OutboxItem): boolean =>
+  authorId === null || authorId === userId;
+
 /** The queue that every write to the server passes through. */
 export function createOutbox(deps: Dependencies) {
   const { keyValue, credentials, senders } = deps;
   const state = createStore<{ items: OutboxItem[] }>(() => ({ items: [] }));
   const items = () => state.getState().items;
   const listeners: { kind: WriteKind; listener: DeliveryListener<WriteKind> }[] = [];
+  const failedTries = new WeakMap<OutboxItem, number>();
   let sending: Promise<void> | null = null;
   let sendAgain = false;
 
@@ -69,22 +76,45 @@ export function createOutbox(deps: Dependencies) {
     }
   }
 
+  /** Put back if it stays in storage, where a restart would replay it out of order. */
   async function remove(item: OutboxItem) {
     if (!isQueued(item)) return;
+    const key = keyOf(item);
     swap([item], []);
-    await keyValue.remove(keyOf(item));
+    try {
+      await keyValue.remove(key);
+    } catch (error) {
+      if (!items().some((other) => keyOf(other) === key)) swap([], [item]);
+      throw error;
+    }
   }
 
   function maySend({ authorId, refusal }: OutboxItem): boolean {
+    if (authorId === null) return !refusal;
     const { user, expired } = credentials.state.getState();
-    return !refusal && (authorId === null || (authorId === user?.id && !expired));
+    // What was refused only for an old token goes out once there is a new one.
+    return authorId === user?.id && !expired && (!refusal || refusal === "not_signed_in");
+  }
+
+  const triesOf = (item: OutboxItem) => failedTries.get(item) ?? 0;
+
+  /**
+   * Uploads go last, so that a long track on a weak signal holds up no small write, and so does
+   * whatever keeps failing.
+   */
+  function nextToSend(stalled: Set<OutboxItem>): OutboxItem | undefined {
+    const queued = items().filter(maySend);
+    const isHeldUp = (item: OutboxItem) =>
+      queued.some((other) => other.order < item.order && mustFollow(item.write, other.write));
+    return queued
+      .filter((item) => !stalled.has(item))
+      .sort((a, b) => Number(isUpload(a)) - Number(isUpload(b)) || triesOf(a) - triesOf(b))
+      .find((item) => !isHeldUp(item));
   }
 
   async function send<Kind extends WriteKind>(item: OutboxItem<Kind>) {
     const write: Write<Kind> = item.write;
     const reply = await senders[write.kind](write, credentials.callAs(item.authorId));
-    // Screens and caches now belong to someone else if the account changed meanwhile.
-    if (item.authorId !== null && item.authorId !== credentials.userId()) return;
     await Promise.all(
       listeners
         .filter(({ kind }) => kind === write.kind)
@@ -96,24 +126,24 @@ export function createOutbox(deps: Dependencies) {
     const stalled = new Set<OutboxItem>();
     let failures = 0;
     while (failures < FAILURES_PER_ROUND && deps.isOnline()) {
-      const ready = items().filter((item) => maySend(item) && !stalled.has(item));
-      // Uploads go last, so that a long track on a weak signal holds up no small write.
-      const item = ready.find(({ write }) => write.kind !== "session") ?? ready[0];
+      const item = nextToSend(stalled);
       if (!item) return;
-      if ([...stalled].some((earlier) => mustFollow(item.write, earlier.write))) {
-        stalled.add(item);
+      if (item.refusal) {
+        await put({ ...item, refusal: null });
         continue;
       }
       try {
         await send(item);
         await remove(item);
       } catch (error) {
-        if (!isFinalRefusal(error)) {
-          stalled.add(item);
-          failures++;
-        } else if (isQueued(item)) {
-          await put({ ...item, refusal: error.code });
+        if (isFinalRefusal(error)) {
+          if (isQueued(item)) await put({ ...item, refusal: error.code });
+          continue;
         }
+        stalled.add(item);
+        failedTries.set(item, triesOf(item) + 1);
+        // A server that trips over one item may well take the next.
+        if (!(error instanceof Refusal && error.code === "internal")) failures++;
       }
     }
   }
@@ -144,6 +174,9 @@ export function createOutbox(deps: Dependencies) {
     retry,
     remove,
 
+    /** What the current user has not got through, oldest first. */
+    unsent: (): OutboxItem[] => items().filter((item) => isShownTo(credentials.userId(), item)),
+
     async load() {
       const stored = await keyValue.valuesUnder(PREFIX);
       state.setState({ items: inOrder(stored.map((text) => JSON.parse(text))) });
@@ -161,16 +194,6 @@ export function createOutbox(deps: Dependencies) {
         refusal: null,
       });
       void flush();
-    },
-
-    /** After signing in again, what was refused only for the old token goes out. */
-    async retryAfterSignIn() {
-      const userId = credentials.userId();
-      await Promise.all(
-        items()
-          .filter((item) => item.authorId === userId && item.refusal === "not_signed_in")
-          .map(retry),
-      );
     },
 
     /** Awaited before the item leaves the queue, so that a cache can take over without a flicker. */

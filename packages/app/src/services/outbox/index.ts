@@ -13,3 +13,5 @@ export const outbox = createOutbox({
   now: () => Date.now(),
   newId,
 });
+
+outbox.onDelivered("displayName", (_write, user) => credentials.updateUser(user));

@@ -57,10 +57,15 @@ function threadOf(write: Write): string | null {
   return write.kind === "report" ? `trail:${write.body.trailId}` : null;
 }
 
-/** Whether `later` has to wait while `earlier` cannot get through. */
+/** Whether `later` has to wait until `earlier` has got through. */
 export function mustFollow(later: Write, earlier: Write): boolean {
   // Someone who was shut out before a session was shared must not glimpse it.
   if (later.kind === "session") return ["block", "removeFollower"].includes(earlier.kind);
+  if (earlier.kind === "session" || earlier.kind === "deleteSession") {
+    // Nor may someone who is let in afterwards glimpse a map that was taken back.
+    if (later.kind === "confirmFollower") return true;
+    return later.kind === "comment" && later.sessionId === earlier.sessionId;
+  }
   const thread = threadOf(later);
   return thread !== null && thread === threadOf(earlier);
 }
