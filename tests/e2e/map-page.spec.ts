@@ -71,6 +71,8 @@ test("a press gives the trails near it, nearest first, or the parking on it", as
   await show(page, { trails: [line("off", 80)] });
   expect(await colourOnMap(page, at(-80, 12))).toBe(ground);
   expect(await colourOnMap(page, at(-80, 80))).toBe(TRAIL_LINES.fresh.colour);
+  await show(page, { trails: [] });
+  expect(await colourOnMap(page, at(-80, 80))).toBe(ground);
 });
 
 test("zoomed far out, a line is a pin that can be pressed", async ({ page }) => {
@@ -86,12 +88,21 @@ test("a label with markup in it stays text", async ({ page }) => {
   await expect(page.frameLocator("iframe").locator("img, b, a")).toHaveCount(0);
 });
 
-test("a finished trace is not joined across a break", async ({ page }) => {
+test("a finished trace is not joined across a break, and goes when it is replaced", async ({
+  page,
+}) => {
   const segments = [-150, 50].map((east) => [at(east), at(east + 100)]);
   await show(page, { view, trace: segments });
   expect(await colourOnMap(page, at(-100))).toBe(trace);
   expect(await colourOnMap(page, at(0))).toBe(ground);
   expect(await colourOnMap(page, at(100))).toBe(trace);
+
+  await show(page, { trace: segments.slice(1) });
+  expect(await colourOnMap(page, at(-100))).toBe(ground);
+  await show(page, { trace: [] });
+  expect(await colourOnMap(page, at(100))).toBe(ground);
+  await show(page, { trace: [[at(9000), at(9100)]] });
+  expect(await colourOnMap(page, at(100))).toBe(ground);
 });
 
 test("a live trace grows, keeps its breaks, and survives a restart of the page", async ({

@@ -27,7 +27,8 @@ function setLines(layer: VectorImageLayer, segments: readonly Position[][]): voi
   const lines = segments
     .filter(({ length }) => length > 1)
     .map((segment) => new Feature(new LineString(segment.map(project))));
-  layer.setSource(lines.length > 0 ? new VectorSource({ features: lines }) : null);
+  layer.setSource(new VectorSource({ features: lines }));
+  layer.setVisible(lines.length > 0);
 }
 
 function endMark(position: Position, style: Style): Feature {

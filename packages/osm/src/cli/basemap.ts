@@ -3,9 +3,10 @@ import { mkdtemp, rename, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { parseArgs } from "node:util";
+import { z } from "zod";
 import { readArchive, writeArchive } from "../basemap/archive";
 import { fullTiles, megabytes, packWithin, tilesNear } from "../basemap/full";
-import { starterTiles } from "../basemap/starter";
+import { countryFeature, starterTiles, townFeature } from "../basemap/starter";
 import { detailTiles, extractBounds, pisteSteps, requireTools } from "../basemap/tools";
 import { BadInput } from "../errors";
 
@@ -25,14 +26,16 @@ async function inputPath(typed: string): Promise<string> {
   return path;
 }
 
-async function featuresWith(typed: string, property: string) {
+async function readFeatures<Item>(typed: string, feature: z.ZodType<Item>): Promise<Item[]> {
   const json = await file(await inputPath(typed))
     .json()
-    .catch(() => null);
-  if (json?.features?.[0]?.properties?.[property] === undefined) {
-    throw new BadInput(`${typed} is not GeoJSON whose features have "${property}".`);
-  }
-  return json.features;
+    .catch((error) => {
+      throw new BadInput(`${typed} is not GeoJSON: ${error.message}`);
+    });
+  const { data, error } = z.object({ features: z.array(feature) }).safeParse(json);
+  if (data) return data.features;
+  const { path, message } = error.issues[0]!;
+  throw new BadInput(`${typed} is wrong at ${path.join(".") || "its top"}: ${message}`);
 }
 
 async function buildFull(extract: string, budgetMb: number): Promise<Uint8Array> {
@@ -77,7 +80,10 @@ async function main(): Promise<void> {
   const [extract] = positionals;
   let archive: Uint8Array;
   if (land && towns && !extract) {
-    const tiles = starterTiles(await featuresWith(land, "A3"), await featuresWith(towns, "pop"));
+    const tiles = starterTiles(
+      await readFeatures(land, countryFeature),
+      await readFeatures(towns, townFeature),
+    );
     archive = writeArchive(tiles);
   } else if (extract && positionals.length === 1 && !land && !towns) {
     archive = await buildFull(await inputPath(extract), Number(values.budget));
