@@ -1,12 +1,27 @@
 // The small basemap that ships in the repository: coast, lakes and town names.
+import { point } from "@ski/shared";
 import { SWEDEN_BOUNDS, TILE_ZOOMS, type TileAddress } from "@ski/shared/basemap";
-import type { Feature, MultiPolygon, Point, Polygon, Position } from "geojson";
+import type { Feature, Position } from "geojson";
+import { z } from "zod";
 import { compress, type StoredTile } from "./archive";
 import { coastLayers, encodeTile, polygonsOf, tileCutter } from "./coast";
 import { tilesCovering, WORLD } from "./grid";
 
-export type Country = Feature<Polygon | MultiPolygon, { A3: string }>;
-export type Town = Feature<Point, { name: string; pop: number }>;
+const rings = z.array(z.array(z.array(z.number())));
+export const countryFeature = z.object({
+  geometry: z.discriminatedUnion("type", [
+    z.object({ type: z.literal("Polygon"), coordinates: rings }),
+    z.object({ type: z.literal("MultiPolygon"), coordinates: z.array(rings) }),
+  ]),
+  properties: z.object({ A3: z.string() }),
+});
+type Country = z.infer<typeof countryFeature>;
+
+export const townFeature = z.object({
+  geometry: point,
+  properties: z.object({ name: z.string().min(1), pop: z.number() }),
+});
+type Town = z.infer<typeof townFeature>;
 
 const SWEDEN = "SWE";
 /** Down to this level the whole world is there, roughly; below it, Sweden and its surroundings. */
@@ -31,7 +46,7 @@ function rounded(ring: Position[]): Position[] {
 function landOf({ geometry, properties }: Country, isRounded: boolean): Feature {
   const polygons = polygonsOf(geometry);
   const coordinates = isRounded
-    ? polygons.map((rings) => rings.map((ring) => rounded(rounded(ring))))
+    ? polygons.map((polygon) => polygon.map((ring) => rounded(rounded(ring))))
     : polygons;
   return {
     type: "Feature",
@@ -49,7 +64,8 @@ export function starterTiles(countries: Country[], towns: Town[]): StoredTile[] 
   const cutRegional = tileCutter(smooth, { maxZoom, tolerance: 1 });
   const cutTowns = tileCutter(
     towns.map((town) => ({
-      ...town,
+      type: "Feature",
+      geometry: town.geometry,
       properties: { name: town.properties.name, population: town.properties.pop },
     })),
     { maxZoom, buffer: 0 },
@@ -65,10 +81,10 @@ export function starterTiles(countries: Country[], towns: Town[]): StoredTile[] 
     };
   };
 
-  return Array.from({ length: maxZoom + 1 }, (_, z) =>
-    z <= WORLD_ZOOM
-      ? tilesCovering(WORLD, z)
-      : tilesCovering(SWEDEN_BOUNDS, z, z < maxZoom ? 1 : 0),
+  return Array.from({ length: maxZoom + 1 }, (_, zoom) =>
+    zoom <= WORLD_ZOOM
+      ? tilesCovering(WORLD, zoom)
+      : tilesCovering(SWEDEN_BOUNDS, zoom, zoom < maxZoom ? 1 : 0),
   )
     .flat()
     .map(tileAt);
