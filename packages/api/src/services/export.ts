@@ -1,5 +1,5 @@
 import type { ExportedSession, ServerExport } from "@ski/shared";
-import { trackFromText } from "@ski/shared/track";
+import { trackFromText, trackPoints } from "@ski/shared/track";
 import { and, eq, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import {
@@ -64,9 +64,7 @@ async function exportedSession({ db }: Actor, id: string): Promise<ExportedSessi
     .where(eq(sessions.id, id));
   if (!row) return undefined;
   const { preview, ...session } = toOwnSession(row.own);
-  const segments = row.track ? trackFromText(row.track) : [];
-  const track = segments.flatMap((fixes, segment) => fixes.map((fix) => ({ segment, ...fix })));
-  return { ...session, track };
+  return { ...session, track: trackPoints(row.track ? trackFromText(row.track) : []) };
 }
 
 /** Years of tracks are hundreds of megabytes as JSON, so sessions are sent one at a time. */

@@ -6,6 +6,7 @@ import { useConnection } from "@/stores/connection";
 import { loadStoredStates } from "@/stores/storedState";
 import { credentials } from "./api";
 import { outbox } from "./outbox";
+import { library } from "./sessions";
 import { recorder } from "./recording";
 import { watchOverRecording } from "./recording/watchOver";
 import { catalogue } from "./trails";
@@ -16,12 +17,13 @@ const SEND_EVERY_MS = 10_000;
 export async function loadFromPhone(): Promise<void> {
   await Promise.all([credentials.load(), outbox.load(), loadStoredStates(), catalogue.load()]);
   await recorder.load();
-  await loadOfflineCache();
+  await Promise.all([library.load(), loadOfflineCache()]);
 }
 
 /** Runs at launch, on coming back to the app, on reconnecting and on signing in. */
 export function catchUp(): void {
   void outbox.flush();
+  library.pull().catch(() => {});
   void credentials.refresh();
   void catalogue.sync();
 }

@@ -63,3 +63,7 @@ export function squaredDistanceToPiece(x: number, y: number, dx: number, dy: num
   const north = y - part * dy;
   return east * east + north * north;
 }
+
+/** A track as one list, as an export gives it. */
+export const trackPoints = (track: Track) =>
+  track.flatMap((fixes, segment) => fixes.map((fix) => ({ segment, ...fix })));

@@ -10,6 +10,7 @@ export {
   placeOf,
   positionOf,
   trackLines,
+  trackPoints,
 } from "./geo";
 export { previewLines, previewOf } from "./preview";
 export { simplifyLine } from "./simplify";

@@ -1,9 +1,10 @@
 import type { CallApi, ReplyOf } from "@ski/shared";
+import type { LocalSession } from "../sessions/types";
 import type { Write, WriteKind } from "./writes";
 
 interface Replies {
   /** Null when the session has left the phone, so that there is nothing to send. */
-  session: ReplyOf<"saveSession"> | null;
+  session: { sent: LocalSession; reply: ReplyOf<"saveSession"> } | null;
   comment: ReplyOf<"addComment">;
   displayName: ReplyOf<"editProfile">;
   report: ReplyOf<"addReport">;

@@ -1,0 +1,92 @@
+import { createStore } from "zustand/vanilla";
+import type { FileStore, KeyValueStore } from "@/device/types";
+import { decodeTrackFile, encodeTrackFile } from "./trackFile";
+import type { LocalSession, Original } from "./types";
+
+const PREFIX = "session:";
+const FOLDER = "tracks";
+
+/** Sessions on disk: a small row each, and the track in a file. It knows nothing of the server. */
+export function createSessionStore({
+  keyValue,
+  files,
+}: {
+  keyValue: KeyValueStore;
+  files: FileStore;
+}) {
+  const state = createStore(() => ({ byId: new Map<string, LocalSession>() }));
+  const get = (id: string) => state.getState().byId.get(id);
+  const pathOf = (id: string) => `${FOLDER}/${id}`;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function show(id: string, session: LocalSession | null) {
+    const byId = new Map(state.getState().byId);
+    if (session) byId.set(id, session);
+    else byId.delete(id);
+    state.setState({ byId });
+  }
+
+  /** Changes run one at a time, so that an edit and a sync cannot undo each other. */
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = queue.then(work);
+    queue = result.catch(() => {});
+    return result;
+  }
+
+  async function writeRow(session: LocalSession) {
+    await keyValue.set(PREFIX + session.id, JSON.stringify(session));
+    show(session.id, session);
+  }
+
+  async function readTrackFile(id: string) {
+    const bytes = await files.readBytes(pathOf(id));
+    return bytes && decodeTrackFile(bytes);
+  }
+
+  type Next = LocalSession | undefined;
+
+  return {
+    state,
+    get,
+    all: () => [...state.getState().byId.values()],
+    readTrackFile,
+    readOriginal: async (id: string) => (await readTrackFile(id))?.original ?? null,
+
+    load: () =>
+      inTurn(async () => {
+        const rows = (await keyValue.valuesUnder(PREFIX)).map((text): LocalSession =>
+          JSON.parse(text),
+        );
+        state.setState({ byId: new Map(rows.map((row) => [row.id, row])) });
+      }),
+
+    /** Tracks that no row knows of: the rows were lost, or the app died in the middle of saving. */
+    strayTrackIds: async () => (await files.list(FOLDER)).filter((id) => !get(id)?.original),
+
+    /** The track goes first: the row can be rebuilt from it, but not it from the row. */
+    create: (session: LocalSession, original: Original) =>
+      inTurn(async () => {
+        if (get(session.id)?.original) return;
+        await files.write(pathOf(session.id), encodeTrackFile(session, original));
+        await writeRow(session);
+      }),
+
+    /** `change` gets the latest row, and returns the next one or nothing to leave it be. */
+    update: (id: string, change: (session: Next) => Next | Promise<Next>) =>
+      inTurn(async () => {
+        const next = await change(get(id));
+        if (next) await writeRow(next);
+        return next;
+      }),
+
+    /** The track goes first here too, or it would bring the session back. */
+    remove: (id: string) =>
+      inTurn(async () => {
+        await files.remove(pathOf(id));
+        await keyValue.remove(PREFIX + id);
+        show(id, null);
+      }),
+  };
+}
+
+export type SessionStore = ReturnType<typeof createSessionStore>;
