@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/components/shell/NotFoundScreen";
+export { RecordTab as default } from "@/components/recording/RecordTab";

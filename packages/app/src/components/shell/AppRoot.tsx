@@ -5,6 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { RecoveryPrompt } from "@/components/recording/Interrupted";
 import { queryClient } from "@/queries/client";
 import { keepInStep, loadFromPhone } from "@/services/startup";
 import { useConfirmation } from "@/stores/confirmation";
@@ -41,6 +42,7 @@ export function AppRoot() {
           >
             <MainStack />
           </View>
+          <RecoveryPrompt />
           <ToastHost />
           <ConfirmationHost />
         </QueryClientProvider>

@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { withLiveBar } from "@/components/recording/LiveBar";
 import { IconButton } from "@/components/ui";
 import * as strings from "@/strings";
 import { useTheme } from "@/theme";
@@ -19,6 +20,7 @@ export function MainStack() {
   return (
     <ThemeProvider value={useNavigationTheme()}>
       <Stack
+        screenLayout={withLiveBar}
         screenOptions={{
           ...useHeaderOptions(),
           title: "",

@@ -1,5 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { withLiveBar } from "@/components/recording/LiveBar";
 import { Icon, type IconName } from "@/components/ui";
 import * as strings from "@/strings";
 import { FONT, useTheme } from "@/theme";
@@ -31,6 +32,7 @@ export function MainTabs() {
   const { tabs } = strings.common;
   return (
     <Tabs
+      screenLayout={withLiveBar}
       screenOptions={{
         ...useHeaderOptions(),
         tabBarActiveTintColor: colors.brandInk,

@@ -20,7 +20,7 @@ export async function showLocationSettings(): Promise<void> {
 }
 
 /** Shows the system's prompt if there is one to show, and explains a denial. */
-export async function obtainLocation(): Promise<boolean> {
+async function obtainLocation(): Promise<boolean> {
   const { permission } = await requestLocationAccess();
   if (permission === "granted") return true;
   if (await askToConfirm(strings.recording.denied)) await showLocationSettings();
@@ -31,7 +31,7 @@ let isStarting = false;
 
 /** The one tap. With a recording open already, it only goes there. */
 export async function startRecording(): Promise<void> {
-  if (recorder.state.getState().recording) return showRecordTab();
+  if (recorder.opened()) return showRecordTab();
   if (isStarting) return;
   isStarting = true;
   try {
@@ -61,5 +61,16 @@ export function resumeRecording(): void {
 export async function stopRecording(): Promise<void> {
   hapticTick();
   await recorder.stop();
-  if (recorder.state.getState().recording?.status === "stopped") showSummary();
+  if (recorder.opened()?.status === "stopped") showSummary();
+}
+
+export async function discardRecording(): Promise<void> {
+  const question = { ...strings.recording.discardQuestion, destructive: true };
+  if (await askToConfirm(question)) await recorder.close().catch(showError);
+}
+
+/** For a permission that was withdrawn, or ran out, during a session. */
+export async function restoreLocation(): Promise<void> {
+  await obtainLocation().catch(showError);
+  await recorder.checkUp();
 }

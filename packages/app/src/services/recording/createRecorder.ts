@@ -58,14 +58,19 @@ export function createRecorder({ files, location, now, newId, isSaved }: Depende
   const wantsGps = () => !!recording && recording.status !== "stopped" && !recording.isInterrupted;
   const gps = createGpsWatch(location, now, wantsGps);
 
-  const snapshot = (): RecorderState => ({
+  const state = createStore<RecorderState>(() => ({
     recording,
-    totals: track.totals(now()),
-    gps: gps.state(),
-    isStorageFailing: log?.isFailing() ?? false,
-  });
-  const state = createStore(snapshot);
-  const refresh = () => state.setState(snapshot());
+    totals: track.totals(),
+    gps: "waiting",
+    isStorageFailing: false,
+  }));
+  const refresh = () =>
+    state.setState({
+      recording,
+      totals: track.totals(now()),
+      gps: gps.state(),
+      isStorageFailing: log?.isFailing() ?? false,
+    });
 
   /** Whatever finds, opens or deletes a log runs one at a time. */
   function inTurn(work: () => Promise<void>): Promise<void> {
@@ -194,6 +199,7 @@ export function createRecorder({ files, location, now, newId, isSaved }: Depende
     /** Turns GPS off and deletes the log. Rejects, leaving it stopped, if the log cannot go. */
     close: () => inTurn(closeOpen),
 
+    opened: (): Recording | null => recording,
     summary: (): TrackSummary => track.summary(),
     traceSince: (mark: TraceMark) => track.traceSince(mark),
 

@@ -2,13 +2,12 @@
 // gets unregistered, and a launch in the background loads no routes.
 import { newId } from "@/device/crypto";
 import { files } from "@/device/files";
-import { tracker } from "@/device/locationTracker";
-import { createRecorder } from "./createRecorder";
+import { createRecorder, type Recorder } from "./createRecorder";
+import { sourceFor } from "./source";
 
-export const recorder = createRecorder({
+export const recorder: Recorder = createRecorder({
   files,
-  location: tracker,
-  now: () => Date.now(),
+  ...sourceFor(() => recorder.opened()),
   newId,
   isSaved: () => false,
 });

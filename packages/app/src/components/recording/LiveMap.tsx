@@ -1,0 +1,59 @@
+import type { TrailMapHandle } from "@ski/map";
+import { positionOf } from "@ski/shared/track";
+import { useIsFocused } from "expo-router";
+import { useEffect, useRef, useState } from "react";
+import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { AppMap } from "@/components/map/AppMap";
+import { IconButton } from "@/components/ui";
+import { recorder } from "@/services/recording";
+import type { RecorderState } from "@/services/recording/createRecorder";
+import { createTraceFeed } from "@/services/recording/traceFeed";
+import { useRecorder } from "@/stores/recording";
+import * as strings from "@/strings";
+import { useTheme } from "@/theme";
+
+function skierPosition({ totals }: RecorderState) {
+  const fix = totals.lastAccepted ?? totals.lastHeard;
+  return fix && positionOf(fix);
+}
+
+export function LiveMap() {
+  const { tw } = useTheme();
+  const map = useRef<TrailMapHandle>(null);
+  const [feed] = useState(() => createTraceFeed(recorder.traceSince));
+  const [follow, setFollow] = useState(true);
+  // Behind another tab the map is sent nothing; it catches up in one message.
+  const isFocused = useIsFocused();
+  const position = useRecorder(useShallow((state) => (isFocused ? skierPosition(state) : null)));
+
+  useEffect(() => {
+    if (!isFocused) return;
+    const send = () => map.current && feed(map.current);
+    send();
+    return recorder.state.subscribe(send);
+  }, [feed, isFocused]);
+
+  return (
+    <>
+      <AppMap
+        ref={map}
+        testID="live-map"
+        label={strings.recording.mapLabel}
+        position={position}
+        follow={follow}
+        onFollowEnd={() => setFollow(false)}
+      />
+      {!follow && (
+        <View style={tw`absolute bottom-3 right-3`}>
+          <IconButton
+            floating
+            icon="locate-outline"
+            label={strings.recording.followMe}
+            onPress={() => setFollow(true)}
+          />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from "react-native";
+import { Pill } from "@/components/ui";
+import type { Recording } from "@/services/recording/createRecorder";
+import { useRecorder } from "@/stores/recording";
+import * as strings from "@/strings";
+import { useTheme } from "@/theme";
+import { GPS_TONES } from "./gpsTones";
+
+/** Laid over the top of the live map. */
+export function StatusPills({ recording }: { recording: Recording }) {
+  const { tw } = useTheme();
+  const gps = useRecorder((state) => state.gps);
+  const { status, sport, isInterrupted } = recording;
+  const isPaused = status === "paused";
+  return (
+    <View
+      pointerEvents="none"
+      aria-live="polite"
+      style={tw`absolute inset-x-3 top-3 flex-row flex-wrap justify-between gap-2`}
+    >
+      <Pill
+        tone={isPaused ? "warning" : "good"}
+        icon={isPaused ? "pause" : "radio-button-on"}
+        label={`${strings.recording.status[status]} · ${strings.common.sports[sport]}`}
+      />
+      {!isInterrupted && (
+        <Pill
+          tone={GPS_TONES[gps]}
+          icon={gps === "good" ? "navigate" : "navigate-outline"}
+          label={strings.recording.gps[gps]}
+        />
+      )}
+    </View>
+  );
+}
