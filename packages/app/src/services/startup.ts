@@ -16,8 +16,9 @@ const SEND_EVERY_MS = 10_000;
 /** Reads everything that is kept on the phone: at launch, and again after it is wiped. */
 export async function loadFromPhone(): Promise<void> {
   await Promise.all([credentials.load(), outbox.load(), loadStoredStates(), catalogue.load()]);
-  await recorder.load();
   await Promise.all([library.load(), loadOfflineCache()]);
+  // After the library, which tells it whether a log was saved just before the app was killed.
+  await recorder.load();
 }
 
 /** Runs at launch, on coming back to the app, on reconnecting and on signing in. */

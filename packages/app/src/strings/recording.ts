@@ -40,7 +40,8 @@ export const recording = translated({
       silent: "The phone has sent no position. Time is recorded; distance starts under open sky.",
       weak: "The position is too uncertain to count. Distance catches up when it improves.",
       lost: "No position for a while. Time runs on, and the gap counts as a straight line.",
-      switchedOff: "Location is switched off on this phone, so only time is recorded. Switch it on.",
+      switchedOff:
+        "Location is switched off on this phone, so only time is recorded. Switch it on.",
       approximate:
         "Precise location is off, so only time is recorded and distance may stay at zero.",
       notAllowed: "The app may no longer use your location, so only time is recorded.",
@@ -104,7 +105,8 @@ export const recording = translated({
       notAllowed: "Plats tillåts inte",
     },
     gpsAdvice: {
-      silent: "Telefonen har inte gett någon position. Tiden går; sträckan mäts under öppen himmel.",
+      silent:
+        "Telefonen har inte gett någon position. Tiden går; sträckan mäts under öppen himmel.",
       weak: "Positionen är för osäker för att räknas. Sträckan kommer ikapp när den blir bättre.",
       lost: "Ingen position på en stund. Tiden går, och luckan räknas som en rak linje.",
       switchedOff: "Platstjänster är avstängda i telefonen, så bara tiden spelas in. Slå på dem.",

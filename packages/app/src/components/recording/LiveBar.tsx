@@ -71,5 +71,9 @@ function UnderLiveBar({ children }: { children: ReactNode }) {
 
 /** A navigator's `screenLayout`. */
 export function withLiveBar({ route, children }: { route: { name: string }; children: ReactNode }) {
-  return WITHOUT_BAR.includes(route.name) ? <>{children}</> : <UnderLiveBar>{children}</UnderLiveBar>;
+  return WITHOUT_BAR.includes(route.name) ? (
+    <>{children}</>
+  ) : (
+    <UnderLiveBar>{children}</UnderLiveBar>
+  );
 }

@@ -41,7 +41,7 @@ interface Dependencies {
   now: () => number;
   newId: () => string;
   /** Whether the session library holds this session already. */
-  isSaved: (id: string) => boolean | Promise<boolean>;
+  isSaved: (id: string) => boolean;
 }
 
 export type Recorder = ReturnType<typeof createRecorder>;
@@ -110,7 +110,7 @@ export function createRecorder({ files, location, now, newId, isSaved }: Depende
   /** False if the log holds nothing to go on with. */
   async function reopen(id: string): Promise<boolean> {
     const { header, entries } = await readLog(files, id);
-    if (entries.length === 0 || (await isSaved(id))) {
+    if (entries.length === 0 || isSaved(id)) {
       await removeLog(files, id);
       return false;
     }
@@ -128,7 +128,7 @@ export function createRecorder({ files, location, now, newId, isSaved }: Depende
     const ids = await listLogs(files);
     if (recording) {
       const isWiped = !ids.includes(recording.id) && !log?.isFailing();
-      if (isWiped || (await isSaved(recording.id))) await closeOpen();
+      if (isWiped || isSaved(recording.id)) await closeOpen();
       return;
     }
     log = null;

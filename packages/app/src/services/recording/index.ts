@@ -2,6 +2,7 @@
 // gets unregistered, and a launch in the background loads no routes.
 import { newId } from "@/device/crypto";
 import { files } from "@/device/files";
+import { library } from "../sessions";
 import { createRecorder, type Recorder } from "./createRecorder";
 import { sourceFor } from "./source";
 
@@ -9,5 +10,5 @@ export const recorder: Recorder = createRecorder({
   files,
   ...sourceFor(() => recorder.opened()),
   newId,
-  isSaved: () => false,
+  isSaved: library.has,
 });
