@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/components/shell/NotFoundScreen";
+export { MapScreen as default } from "@/components/trails/home/MapScreen";

@@ -52,6 +52,28 @@ export function useFacility(id: string, kind: Mode = "ski") {
   return { ...status, data: data ?? (status.isComplete && !isFetching ? null : undefined) };
 }
 
+/** From the phone's copy. The server is asked only for a trail that the copy lacks. */
+export function useTrail(id: string) {
+  const saved = useCatalogue(`trail/${id}`, () => catalogue.trail(id));
+  const server = useQuery({
+    queryKey: ["trail", id],
+    queryFn: () => api("getTrail", { params: { id } }),
+    enabled: saved.data === null,
+    meta: { keepOffline: true },
+  });
+  const { fetchStatus, error, refetch } = server;
+  return { data: saved.data ?? server.data, fetchStatus, error, refetch };
+}
+
+/** The facilities that have trails of a kind; undefined until the phone has every county. */
+export function useFacilitiesWith(kind: Mode): Set<string> | undefined {
+  const { isComplete } = useCatalogueStatus(kind);
+  const { data, isFetching } = useCatalogue(`facility-ids/${kind}`, async () => {
+    return new Set((await catalogue.listing(kind)).facilities.map(({ id }) => id));
+  });
+  return isComplete && !isFetching ? data : undefined;
+}
+
 function useAfterPause(text: string): string {
   const [settled, setSettled] = useState(text);
   useEffect(() => {

@@ -7,3 +7,4 @@ export { paging } from "./paging";
 export { account } from "./account";
 export { sessions } from "./sessions";
 export { recording } from "./recording";
+export { trails } from "./trails";

@@ -9,6 +9,7 @@ export {
   metresPerDegreeEast,
   placeOf,
   positionOf,
+  squaredDistanceToPiece,
   trackLines,
   trackPoints,
 } from "./geo";

@@ -5,8 +5,8 @@ import { boundsOf, linesOf } from "@ski/shared/track";
 
 type Shape = Pick<Trail, "geometry" | "elevationProfile" | "crossings">;
 
-export type BoundedTrail = Trail & { bounds: Bounds };
-export type ListedTrail = Omit<BoundedTrail, keyof Shape> & { hasLine: boolean };
+export type ListedTrail = Omit<Trail, keyof Shape> & { bounds: Bounds; hasLine: boolean };
+export type BoundedTrail = ListedTrail & Shape;
 
 export interface Listing {
   format: 1;
@@ -14,7 +14,7 @@ export interface Listing {
   trails: ListedTrail[];
 }
 
-export const boundsOfTrail = ({ geometry, location }: Trail): Bounds =>
+const boundsOfTrail = ({ geometry, location }: Trail): Bounds =>
   boundsOf(geometry ? linesOf(geometry).flat() : [location.coordinates]);
 
 export function writeCountyFile({ items, facilities }: ReplyOf<"listTrails">): string {

@@ -1,4 +1,5 @@
-import type { GroomingBody, Technique } from "@ski/shared";
+import type { TrailTone } from "@ski/map";
+import type { GroomingBody, Mode, Technique } from "@ski/shared";
 
 export interface Grooming {
   lastGroomedAt: string;
@@ -19,4 +20,14 @@ export function withLogs(known: GroomingByTrail, logs: GroomingBody[]): Grooming
     }
   }
   return merged;
+}
+
+const DAY_MS = 24 * 3600_000;
+
+/** How a trail is drawn: by the age of its grooming, unless it is asphalt. */
+export function toneOf(kind: Mode, grooming: Grooming | undefined, now: number): TrailTone {
+  if (kind === "rollerski") return "rollerski";
+  const age = grooming ? now - Date.parse(grooming.lastGroomedAt) : Infinity;
+  if (age < DAY_MS) return "fresh";
+  return age <= 3 * DAY_MS ? "recent" : "stale";
 }

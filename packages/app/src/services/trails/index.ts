@@ -6,7 +6,7 @@ import { api } from "../api";
 import { createCatalogue } from "./createCatalogue";
 
 export type { BoundedTrail, ListedTrail } from "./countyFile";
-export { trailTitle } from "./titles";
+export { trailPlace, trailTitle } from "./titles";
 
 function wantedKinds(): Mode[] {
   const { mode, rollerskiFirstRunDone } = useSettings.getState();

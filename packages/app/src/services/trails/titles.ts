@@ -5,10 +5,16 @@ type Named = Pick<Trail, "name" | "facilityName" | "town">;
 const wordsOf = (text: string) => ` ${foldForSearch(text.replace(/[-–/(),]/g, " "))} `;
 const says = (text: string, phrase: string) => wordsOf(text).includes(wordsOf(phrase));
 
-/** "Röda spåret, Lugnet, Falun", leaving out a part that another part already says. */
-export function trailTitle({ name, facilityName, town }: Named): string {
-  const parts = [name, facilityName, town].filter(Boolean);
+function withoutRepeats(parts: string[]): string {
   const isSaid = (part: string, index: number) =>
     parts.some((other, at) => says(other, part) && (at < index || !says(part, other)));
-  return parts.filter((part, index) => !isSaid(part, index)).join(", ");
+  return parts.filter((part, index) => part && !isSaid(part, index)).join(", ");
 }
+
+/** "Röda spåret, Lugnet, Falun", leaving out a part that another part already says. */
+export const trailTitle = ({ name, facilityName, town }: Named): string =>
+  withoutRepeats([name, facilityName, town]);
+
+/** The line under a trail's name: "Lugnet, Falun". */
+export const trailPlace = ({ name, facilityName, town }: Named): string =>
+  says(name, facilityName) ? town : withoutRepeats([facilityName, town]);

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { Text } from "@/components/ui";
+import { useTheme } from "@/theme";
+
+interface Props {
+  title: string;
+  detail?: string;
+  /** The way out, beside the title. */
+  action: ReactNode;
+  children: ReactNode;
+}
+
+/** A card under the map. It takes room from the map rather than covering it. */
+export function MapPanel({ title, detail, action, children }: Props) {
+  const { tw } = useTheme();
+  return (
+    <View role="region" aria-label={title} style={tw`max-h-[55%] border-t border-line bg-surface`}>
+      <ScrollView contentContainerStyle={tw`w-full max-w-2xl gap-2 self-center px-4 pb-3 pt-2`}>
+        <View style={tw`-mr-2 flex-row items-start gap-2`}>
+          <View style={tw`min-h-12 flex-1 justify-center`}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {detail && (
+              <Text variant="meta" color="muted">
+                {detail}
+              </Text>
+            )}
+          </View>
+          {action}
+        </View>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
