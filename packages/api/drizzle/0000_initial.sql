@@ -242,7 +242,7 @@ CREATE INDEX "follows_unconfirmed_first" ON "follows" USING btree ("followee_id"
 CREATE INDEX "follows_by_followee" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "grooming_events_by_reporter" ON "grooming_events" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "guest_keys_by_expiry" ON "guest_keys" USING btree ("expires_at");--> statement-breakpoint
-CREATE INDEX "reports_by_trail" ON "reports" USING btree ("trail_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_by_trail" ON "reports" USING btree ("trail_id",date_bin('1 hour', "created_at", '1970-01-01T00:00:00Z'::timestamptz),"is_official","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_by_author" ON "reports" USING btree ("author_id","trail_id","created_at");--> statement-breakpoint
 CREATE INDEX "comments_by_session" ON "comments" USING btree ("session_id","position");--> statement-breakpoint
 CREATE INDEX "comments_by_author" ON "comments" USING btree ("author_id");--> statement-breakpoint

@@ -12,6 +12,7 @@ import { createBinder, type BinderOptions } from "./routes/bind";
 import { catalogueRoutes } from "./routes/catalogue";
 import { openApiDocument } from "./routes/openapi";
 import { peopleRoutes } from "./routes/people";
+import { reportRoutes } from "./routes/reports";
 import { sessionRoutes } from "./routes/sessions";
 import { checkHealth, type Samples } from "./services/health";
 
@@ -42,6 +43,7 @@ export function createApp({
   catalogueRoutes(bind);
   sessionRoutes(bind);
   peopleRoutes(bind);
+  reportRoutes(bind);
 
   let document: object | undefined;
   app.get("/api/openapi.json", (c) => reply(c.req, 200, (document ??= openApiDocument())));

@@ -3,6 +3,7 @@ export * from "./api/endpoints";
 export * from "./api/errors";
 export * from "./limits";
 export * from "./rules/facility-search";
+export * from "./rules/reports";
 export * from "./rules/sessions";
 export * from "./rules/text";
 export * from "./schemas/account";

@@ -4,6 +4,7 @@ import { readConfig } from "../config";
 import { openDatabase } from "../db/open";
 import { seedSamples } from "../samples/seed";
 import { loadStarter } from "../services/catalogue/starter";
+import { forgetGuestKeys, GUEST_KEY_KEPT_MS } from "../services/report-spacing";
 import { runMain } from "./main";
 import { acceptCommands } from "./operator";
 
@@ -32,6 +33,10 @@ await runMain(async () => {
     fetch: (request, server) =>
       app.fetch(request, { peerAddress: server.requestIP(request)?.address }),
   });
+  // Should the database be away, the next sweep takes what this one left.
+  const sweep = () => forgetGuestKeys({ db, now: new Date() }).catch(() => {});
+  await sweep();
+  const sweeping = setInterval(sweep, GUEST_KEY_KEPT_MS);
   const stopRequested = new Promise((resolve) => {
     process.on("SIGINT", resolve).on("SIGTERM", resolve);
   });
@@ -40,6 +45,7 @@ await runMain(async () => {
 
   await stopRequested;
   console.log("Stopping");
+  clearInterval(sweeping);
   const drained = Promise.all([server.stop(), closeChannel?.()]);
   await Promise.race([drained, Bun.sleep(SHUTDOWN_GRACE_MS)]);
   await close();

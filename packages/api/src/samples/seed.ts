@@ -1,15 +1,17 @@
 // What `npm start` shows: a drawn facility and a few accounts, all named as samples.
 import { inArray } from "drizzle-orm";
-import { groomerRoles, users } from "../db/schema";
+import { users } from "../db/schema";
 import { loadCatalogue } from "../services/catalogue/load";
 import { addComment } from "../services/comments";
 import type { Actor, Context } from "../services/context";
 import { createAccount } from "../services/credentials";
 import { confirmFollower, follow } from "../services/follows";
+import { grantRole } from "../services/groomer-roles";
 import type { Samples } from "../services/health";
 import { giveKudos } from "../services/kudos";
 import { saveSession } from "../services/session-sync";
 import { ROUTES, SAMPLE_CATALOGUE, SAMPLE_FACILITY_ID } from "./catalogue";
+import { seedConditions } from "./conditions";
 import { record, type Outing } from "./outings";
 
 const PASSWORD = "sample-password";
@@ -96,7 +98,7 @@ async function seedPeople({ db, now }: Context): Promise<void> {
     const body = { username: usernameOf(name), password: PASSWORD, displayName: `Sample ${name}` };
     ids.set(name, (await createAccount(as(name, longAgo), body)).user.id);
   }
-  await db.insert(groomerRoles).values({ userId: idOf("Groomer"), facilityId: SAMPLE_FACILITY_ID });
+  await grantRole(as("Groomer", longAgo), SAMPLE_FACILITY_ID);
 
   for (const follower of SKIERS) {
     for (const followee of SKIERS.filter((name) => name !== follower)) {
@@ -113,6 +115,8 @@ async function seedPeople({ db, now }: Context): Promise<void> {
       await addComment(as(author, finished - 0.3 * (i + 1)), id, { id: crypto.randomUUID(), text });
     }
   }
+
+  await seedConditions(as);
 }
 
 /** Safe to repeat: the sample accounts are left as they are, or made afresh if one was deleted. */

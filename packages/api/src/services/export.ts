@@ -16,6 +16,7 @@ import { JsonStream } from "../middleware/reply";
 import { getAccount, personFields } from "./accounts";
 import { selectComments, toComment } from "./comments";
 import type { Actor } from "./context";
+import { toGroomingEvent } from "./grooming";
 import { selectKudos } from "./kudos";
 import { withIsoTime } from "./paging";
 import { ownFields, toOwnSession } from "./session-cards";
@@ -48,7 +49,7 @@ async function allButSessions(me: Actor): Promise<Omit<ServerExport, "sessions">
       ...withIsoTime(report),
       authorName: profile.displayName,
     })),
-    grooming: groomed.map((event) => ({ ...event, groomedAt: event.groomedAt.toISOString() })),
+    grooming: groomed.map(toGroomingEvent),
     follows: await people(follows.followeeId, eq(follows.followerId, userId)),
     followers: await people(follows.followerId, eq(follows.followeeId, userId)),
     blocks: await people(blocks.blockedId, eq(blocks.blockerId, userId)),

@@ -6,6 +6,7 @@ import { useConnection } from "@/stores/connection";
 import { loadStoredStates } from "@/stores/storedState";
 import { credentials } from "./api";
 import { outbox } from "./outbox";
+import { ownReports } from "./reports";
 import { library } from "./sessions";
 import { recorder } from "./recording";
 import { watchOverRecording } from "./recording/watchOver";
@@ -16,7 +17,7 @@ const SEND_EVERY_MS = 10_000;
 /** Reads everything that is kept on the phone: at launch, and again after it is wiped. */
 export async function loadFromPhone(): Promise<void> {
   await Promise.all([credentials.load(), outbox.load(), loadStoredStates(), catalogue.load()]);
-  await Promise.all([library.load(), loadOfflineCache()]);
+  await Promise.all([library.load(), ownReports.load(), loadOfflineCache()]);
   // After the library, which tells it whether a log was saved just before the app was killed.
   await recorder.load();
 }

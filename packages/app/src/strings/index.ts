@@ -8,3 +8,5 @@ export { account } from "./account";
 export { sessions } from "./sessions";
 export { recording } from "./recording";
 export { trails } from "./trails";
+export { reports } from "./reports";
+export { draft } from "./draft";

@@ -1,4 +1,5 @@
 import type { ConditionReport, Mode, Technique } from "@ski/shared";
+import { sql, type SQLWrapper } from "drizzle-orm";
 import {
   boolean,
   index,
@@ -12,6 +13,10 @@ import {
 import { moment } from "../columns";
 import { userReference } from "./accounts";
 import { facilityReference, trailReference } from "./catalogue";
+
+/** The start of the clock hour. Sweden is a whole number of hours from UTC, so its hours agree. */
+export const clockHour = (time: SQLWrapper) =>
+  sql`date_bin('1 hour', ${time}, '1970-01-01T00:00:00Z'::timestamptz)`;
 
 export const reports = pgTable(
   "reports",
@@ -30,7 +35,14 @@ export const reports = pgTable(
     createdAt: moment().notNull(),
   },
   (table) => [
-    index("reports_by_trail").on(table.trailId, table.createdAt),
+    // In the order of the list, so that a page costs the same however many reports there are.
+    index("reports_by_trail").on(
+      table.trailId,
+      clockHour(table.createdAt),
+      table.isOfficial,
+      table.createdAt,
+      table.id,
+    ),
     index("reports_by_author").on(table.authorId, table.trailId, table.createdAt),
   ],
 );

@@ -52,7 +52,7 @@ function StaleNotice({ query }: { query: PagedQuery }) {
   );
 }
 
-function NextPage({ query, moreLabel }: { query: PagedQuery; moreLabel?: string }) {
+export function NextPage({ query, moreLabel }: { query: PagedQuery; moreLabel?: string }) {
   if (!query.hasNextPage) return null;
   if (query.isPaused)
     return <Notice icon="cloud-offline-outline" text={strings.paging.moreLater} />;
