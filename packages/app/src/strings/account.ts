@@ -83,7 +83,7 @@ export const account = translated({
 
     adoptTitle: (count: number) => `Add ${counted(count, "session", "sessions")} to your account?`,
     adoptOffer: (count: number) =>
-      `${counted(count, "session", "sessions")} recorded as a guest ${count === 1 ? "is" : "are"} only on this phone.`,
+      `${counted(count, "session is", "sessions are")} only on this phone, not in your account.`,
     adoptBody:
       "Sessions recorded as a guest are only on this phone. If you add them they stay private: title, sport, time and totals are uploaded, but no tracks.",
     adopt: "Add to my account",
@@ -168,7 +168,7 @@ export const account = translated({
     recordingOpen: "Spara eller släng inspelningen först. Den hör till kontot du använder.",
 
     adoptTitle: (count) => `Lägga till ${count} pass i ditt konto?`,
-    adoptOffer: (count) => `${count} pass som du spelat in som gäst finns bara i telefonen.`,
+    adoptOffer: (count) => `${count} pass finns bara i telefonen, inte i ditt konto.`,
     adoptBody:
       "Pass som du spelat in som gäst finns bara i telefonen. Om du lägger till dem förblir de privata: titel, sport, tid och summor laddas upp, men inga GPS-spår.",
     adopt: "Lägg till i mitt konto",

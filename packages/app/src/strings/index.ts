@@ -10,3 +10,4 @@ export { recording } from "./recording";
 export { trails } from "./trails";
 export { reports } from "./reports";
 export { draft } from "./draft";
+export { privacy } from "./privacy";

@@ -6,6 +6,7 @@ import { resumeAfterSignIn } from "@/services/account/requireSignIn";
 import { credentials } from "@/services/api";
 import { showToast } from "@/stores/toast";
 import * as strings from "@/strings";
+import { offerGuestSessions } from "./GuestSessions";
 import { RecoverForm } from "./RecoverForm";
 import { RecoveryCode } from "./RecoveryCode";
 import { SignInForm } from "./SignInForm";
@@ -18,25 +19,26 @@ const FORMS = { signIn: SignInForm, signUp: SignUpForm, recover: RecoverForm };
 export function EntryScreen({ firstStep }: { firstStep: Step }) {
   const { account, common } = strings;
   const navigation = useNavigation();
-  const [{ user, expired }] = useState(credentials.state.getState);
+  const [{ user: before, expired }] = useState(credentials.state.getState);
   const [{ step, username }, setStep] = useState({
     step: firstStep,
-    username: user?.username ?? "",
+    username: before?.username ?? "",
   });
   const [newCode, setNewCode] = useState<{ code: string; onSaved: () => void }>();
   useEffect(() => resumeAfterSignIn, []);
 
   const onEntered: StepProps["onEntered"] = async ({ user, recoveryCode: code }) => {
     if (code) await new Promise<void>((onSaved) => setNewCode({ code, onSaved }));
-    showToast(account.signedInAs(user.displayName));
-    // On a slow signal the user may have left already.
+    // On a slow signal the user may have left already. Account still makes the offer.
+    if (navigation.isFocused() && user.id !== before?.id) await offerGuestSessions();
     if (navigation.isFocused()) goBack();
+    showToast(account.signedInAs(user.displayName));
   };
 
-  if (user && !expired) {
+  if (before && !expired) {
     return (
       <Screen title={account.signIn}>
-        <EmptyState icon="person-circle-outline" title={account.signedInAs(user.displayName)}>
+        <EmptyState icon="person-circle-outline" title={account.signedInAs(before.displayName)}>
           <Button label={common.close} onPress={goBack} />
         </EmptyState>
       </Screen>

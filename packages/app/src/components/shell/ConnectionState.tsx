@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
+import { useSignInExpired } from "@/stores/account";
 import { useConnection } from "@/stores/connection";
 import { useAllUnsent } from "@/stores/unsent";
 import * as strings from "@/strings";
@@ -10,15 +11,20 @@ import { useTheme } from "@/theme";
 export function ConnectionState() {
   const { tw } = useTheme();
   const isOnline = useConnection((state) => state.isOnline);
+  const isExpired = useSignInExpired();
   const unsent = useAllUnsent();
   const refused = unsent.filter((item) => item.refusal).length;
 
-  const parts = [
-    !isOnline && strings.common.offline,
-    refused > 0 && strings.outbox.notSentCount(refused),
-    refused === 0 && unsent.length > 0 && strings.outbox.waitingCount(unsent.length),
-  ].filter(Boolean);
-  const dot = refused > 0 ? "danger" : parts.length > 0 ? "warningInk" : "brand";
+  const parts = (
+    isExpired
+      ? [strings.outbox.signedOut]
+      : [
+          !isOnline && strings.common.offline,
+          refused > 0 && strings.outbox.notSentCount(refused),
+          refused === 0 && unsent.length > 0 && strings.outbox.waitingCount(unsent.length),
+        ]
+  ).filter(Boolean);
+  const dot = isExpired || refused > 0 ? "danger" : parts.length > 0 ? "warningInk" : "brand";
 
   return (
     <Touchable

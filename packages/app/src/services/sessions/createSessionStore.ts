@@ -60,6 +60,13 @@ export function createSessionStore({
         state.setState({ byId: new Map(rows.map((row) => [row.id, row])) });
       }),
 
+    /** Runs `wipe` between changes, so that none can write a row back after it. */
+    emptyWith: (wipe: () => Promise<void>) =>
+      inTurn(async () => {
+        await wipe();
+        state.setState({ byId: new Map() });
+      }),
+
     /** Tracks that no row knows of: the rows were lost, or the app died in the middle of saving. */
     strayTrackIds: async () => (await files.list(FOLDER)).filter((id) => !get(id)?.original),
 

@@ -1,0 +1,73 @@
+import { Tabs } from "expo-router/js-tabs";
+import { useFocusEffect } from "expo-router";
+import { ActivityIndicator } from "react-native";
+import { ListRow, Screen } from "@/components/ui";
+import { credentials } from "@/services/api";
+import { useUser } from "@/stores/account";
+import * as strings from "@/strings";
+import { useTheme } from "@/theme";
+import { askToSignOut } from "./askToSignOut";
+import { GuestCard } from "./GuestCard";
+import { GuestSessionsOffer } from "./GuestSessions";
+import { PrivacySummary } from "./PrivacySummary";
+import { ProfileCard } from "./ProfileCard";
+import { LinkRow, RowGroup } from "./Rows";
+import { SignInNotice } from "./SignInNotice";
+import { useExport } from "./useExport";
+
+const refreshAccount = () => void credentials.refresh();
+
+export function AccountScreen() {
+  const { colors } = useTheme();
+  const { account, privacy, common } = strings;
+  const user = useUser();
+  const { startExport, isExporting } = useExport();
+  useFocusEffect(refreshAccount);
+
+  return (
+    <Screen>
+      <Tabs.Screen options={{ headerTitle: account.title }} />
+      <SignInNotice />
+      {user ? <ProfileCard user={user} /> : <GuestCard />}
+      {user && <GuestSessionsOffer />}
+
+      {user && (
+        <RowGroup title={account.people}>
+          <LinkRow href="/people" icon="search-outline" title={account.findSkiers} />
+          <LinkRow href="/following" icon="person-add-outline" title={account.following} />
+          <LinkRow href="/followers" icon="people-outline" title={account.followers} />
+          <LinkRow href="/blocked" icon="ban-outline" title={account.blocked} />
+        </RowGroup>
+      )}
+
+      {user && (
+        <RowGroup title={account.settings}>
+          <LinkRow href="/password" icon="key-outline" title={account.changePassword} />
+          <ListRow icon="log-out-outline" title={account.signOut} onPress={askToSignOut} />
+        </RowGroup>
+      )}
+
+      <RowGroup title={privacy.yourData}>
+        <ListRow
+          icon="download-outline"
+          title={privacy.export}
+          detail={privacy.exportDetail}
+          disabled={isExporting}
+          trailing={
+            isExporting && <ActivityIndicator color={colors.brand} aria-label={common.loading} />
+          }
+          onPress={startExport}
+        />
+        <LinkRow
+          href="/delete-all"
+          icon="trash-outline"
+          color="dangerInk"
+          title={privacy.deleteAll}
+          detail={user ? privacy.deleteAllDetailSignedIn : privacy.deleteAllDetail}
+        />
+      </RowGroup>
+
+      <PrivacySummary />
+    </Screen>
+  );
+}
