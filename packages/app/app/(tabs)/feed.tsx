@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/components/shell/NotFoundScreen";
+export { FeedScreen as default } from "@/components/feed/FeedScreen";

@@ -9,3 +9,6 @@ export const BY_CURSOR = {
 
 export const itemsOf = <Item>(data: InfiniteData<Page<Item>> | undefined): Item[] =>
   data?.pages.flatMap((page) => page.items) ?? [];
+
+/** For what other skiers can change: shown from the phone at once, and asked for again. */
+export const KEPT_AND_REFRESHED = { staleTime: 0, meta: { keepOffline: true } };

@@ -5,6 +5,7 @@ import { loadOfflineCache } from "@/queries/offlineCache";
 import { useConnection } from "@/stores/connection";
 import { loadStoredStates } from "@/stores/storedState";
 import { credentials } from "./api";
+import "./feed";
 import { outbox } from "./outbox";
 import { ownReports } from "./reports";
 import { library } from "./sessions";

@@ -5,7 +5,7 @@ import { outbox } from "@/services/outbox";
 import { isShownTo, type OutboxItem } from "@/services/outbox/createOutbox";
 import type { Write, WriteKind } from "@/services/outbox/writes";
 
-function useOwnItems(matches: (item: OutboxItem) => boolean): OutboxItem[] {
+export function useOwnItems(matches: (item: OutboxItem) => boolean): OutboxItem[] {
   const userId = useStore(credentials.state, (state) => state.user?.id ?? null);
   return useStore(
     outbox.state,

@@ -11,3 +11,5 @@ export { trails } from "./trails";
 export { reports } from "./reports";
 export { draft } from "./draft";
 export { privacy } from "./privacy";
+export { feed } from "./feed";
+export { people } from "./people";

@@ -1,7 +1,9 @@
 import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { withLiveBar } from "@/components/recording/LiveBar";
+import { UnreadDot } from "@/components/feed/UnreadDot";
 import { Icon, type IconName } from "@/components/ui";
+import { useHasUnreadActivity } from "@/queries/activity";
 import * as strings from "@/strings";
 import { FONT, useTheme } from "@/theme";
 import { useHeaderOptions } from "./useHeaderOptions";
@@ -16,12 +18,14 @@ const LABEL = {
   maxWidth: 90,
 };
 
-function tabOptions(title: string, icon: IconName) {
+function tabOptions(title: string, icon: IconName, hasNews = false) {
   return {
     title,
-    tabBarAccessibilityLabel: title,
+    tabBarAccessibilityLabel: hasNews ? `${title}, ${strings.feed.unreadActivity}` : title,
     tabBarIcon: ({ focused }: { focused: boolean }) => (
-      <Icon name={icon} size={26} color={focused ? "brandInk" : "muted"} />
+      <UnreadDot isShown={hasNews}>
+        <Icon name={icon} size={26} color={focused ? "brandInk" : "muted"} />
+      </UnreadDot>
     ),
   };
 }
@@ -29,6 +33,7 @@ function tabOptions(title: string, icon: IconName) {
 export function MainTabs() {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const hasUnread = useHasUnreadActivity();
   const { tabs } = strings.common;
   return (
     <Tabs
@@ -44,7 +49,7 @@ export function MainTabs() {
       }}
     >
       <Tabs.Screen name="index" options={tabOptions(tabs.map, "map-outline")} />
-      <Tabs.Screen name="feed" options={tabOptions(tabs.feed, "people-outline")} />
+      <Tabs.Screen name="feed" options={tabOptions(tabs.feed, "people-outline", hasUnread)} />
       <Tabs.Screen name="record" options={tabOptions(tabs.record, "radio-button-on-outline")} />
       <Tabs.Screen name="sessions" options={tabOptions(tabs.sessions, "stats-chart-outline")} />
       <Tabs.Screen name="account" options={tabOptions(tabs.account, "person-circle-outline")} />

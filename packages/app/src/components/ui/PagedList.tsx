@@ -11,7 +11,9 @@ import { Spinner } from "./Spinner";
 
 type PagedQuery = UseInfiniteQueryResult<unknown>;
 
-interface Props<Item> extends Pick<FlatListProps<Item>, "onContentSizeChange"> {
+type ScrollEvents = "onContentSizeChange" | "onPointerDown" | "onTouchStart";
+
+interface Props<Item> extends Pick<FlatListProps<Item>, ScrollEvents> {
   query: PagedQuery;
   /** The query's items, with whatever is unsent laid over them. */
   items: Item[];

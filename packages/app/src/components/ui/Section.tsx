@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useTheme } from "@/theme";
 import { Text } from "./Text";
 
-export function Section({ title, children }: { title: string; children: ReactNode }) {
+export function Section({ title, children }: { title: string; children?: ReactNode }) {
   const { tw } = useTheme();
   return (
     <View style={tw`gap-2`}>

@@ -1,0 +1,127 @@
+import { LIMITS, type Account } from "@ski/shared";
+import { router } from "expo-router";
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+import { useDebounce } from "use-debounce";
+import {
+  EmptyState,
+  Icon,
+  ListRow,
+  PagedList,
+  Pill,
+  Screen,
+  Section,
+  Spinner,
+  Text,
+  TextField,
+} from "@/components/ui";
+import { useNewFollowers, usePeopleSearch } from "@/queries/people";
+import * as strings from "@/strings";
+import { useTheme } from "@/theme";
+import { FollowButton } from "./buttons";
+import { PersonRow } from "./PersonRow";
+import { SignedInOnly } from "./SignedInOnly";
+
+const TYPING_PAUSE_MS = 200;
+
+function Matches({ text }: { text: string }) {
+  const [q] = useDebounce(text, TYPING_PAUSE_MS);
+  const { query, people } = usePeopleSearch(q);
+  const { noMatch, noMatchBody } = strings.people;
+  const isBehind = q !== text || (query.isPlaceholderData && !query.isPaused);
+  return (
+    <PagedList
+      query={query}
+      items={people}
+      renderItem={(person) => (
+        <PersonRow person={person}>
+          <FollowButton person={person} />
+        </PersonRow>
+      )}
+      empty={
+        isBehind ? (
+          <Spinner />
+        ) : (
+          <EmptyState icon="search-outline" title={noMatch} body={noMatchBody} />
+        )
+      }
+    />
+  );
+}
+
+function MyPeople({ me }: { me: Account }) {
+  const { tw } = useTheme();
+  const { people } = strings;
+  const waiting = useNewFollowers().length;
+  const chevron = <Icon name="chevron-forward" color="muted" />;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={tw`w-full max-w-2xl gap-5 self-center px-4 py-2`}
+    >
+      <Text variant="meta" color="muted">
+        {people.yourUsername(me.username)}
+      </Text>
+      <Section title={people.yourPeople}>
+        <View>
+          <ListRow
+            icon="eye-outline"
+            title={people.following}
+            trailing={chevron}
+            onPress={() => router.push("/following")}
+          />
+          <ListRow
+            icon="people-outline"
+            title={people.followers}
+            trailing={
+              <>
+                <View>
+                  {waiting > 0 && <Pill tone="good" label={people.newFollowers(waiting)} />}
+                </View>
+                {chevron}
+              </>
+            }
+            onPress={() => router.push("/followers")}
+          />
+          <ListRow
+            icon="ban-outline"
+            title={people.blocked}
+            trailing={chevron}
+            onPress={() => router.push("/blocked")}
+          />
+        </View>
+      </Section>
+    </ScrollView>
+  );
+}
+
+function PeopleSearch({ me }: { me: Account }) {
+  const { tw } = useTheme();
+  const [typed, setTyped] = useState("");
+  const text = typed.trim();
+  return (
+    <Screen title={strings.people.find} scroll={false}>
+      <View style={tw`w-full max-w-2xl self-center px-4 pt-4`}>
+        <TextField
+          label={strings.people.searchLabel}
+          value={typed}
+          onChangeText={setTyped}
+          maxLength={LIMITS.searchChars}
+          autoCapitalize="none"
+          autoCorrect={false}
+          inputMode="search"
+          clearButtonMode="while-editing"
+        />
+      </View>
+      {text ? <Matches text={text} /> : <MyPeople me={me} />}
+    </Screen>
+  );
+}
+
+export function PeopleScreen() {
+  return (
+    <SignedInOnly title={strings.people.find} reason="people">
+      {(me) => <PeopleSearch me={me} />}
+    </SignedInOnly>
+  );
+}
