@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/components/shell/NotFoundScreen";
+export { MySessionsScreen as default } from "@/components/sessions/MySessionsScreen";

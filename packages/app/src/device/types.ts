@@ -54,3 +54,10 @@ export interface Tracker {
   /** Sets the one receiver. The phone stays awake until the promise settles. */
   deliverTo(receive: (fixes: Fix[]) => Promise<void>): void;
 }
+
+export interface PickedFile {
+  bytes: number;
+  readText(): Promise<string>;
+  /** Removes any copy that was made for the app. */
+  release(): void;
+}

@@ -19,3 +19,7 @@ export function sportToRecord(): Sport {
   const { mode, lastSkiSport } = useSettings.getState();
   return mode === "rollerski" ? "rollerski" : lastSkiSport;
 }
+
+export function rememberSport(sport: Sport): void {
+  if (sport !== "rollerski") useSettings.setState({ lastSkiSport: sport });
+}

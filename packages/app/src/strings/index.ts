@@ -13,3 +13,4 @@ export { draft } from "./draft";
 export { privacy } from "./privacy";
 export { feed } from "./feed";
 export { people } from "./people";
+export { sharing } from "./sharing";

@@ -1,3 +1,4 @@
+import type { Position } from "@ski/shared";
 import { boundsOf, METRES_PER_DEGREE, metresPerDegreeEast, previewLines } from "@ski/shared/track";
 import { memo } from "react";
 import { View } from "react-native";
@@ -6,24 +7,26 @@ import { Icon } from "@/components/ui";
 import { useTheme } from "@/theme";
 
 const MARGIN = 0.12;
+const LINE = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
 
-/** The preview as an SVG path, centred in a box and true to shape. */
-function pathOf(preview: string, boxWidth: number, boxHeight: number): string {
-  const lines = previewLines(preview);
-  const [west, south, east, north] = boundsOf(lines.flat());
+/** Draws lines as an SVG path, true to shape, at the scale that centres `frame` in a box. */
+function pathMaker(frame: Position[][], boxWidth: number, boxHeight: number) {
+  const [west, south, east, north] = boundsOf(frame.flat());
   const squeeze = metresPerDegreeEast((south + north) / 2) / METRES_PER_DEGREE;
   const fill = Math.max(((east - west) * squeeze) / boxWidth, (north - south) / boxHeight, 1e-9);
   const scale = (1 - 2 * MARGIN) / fill;
-  const x = (lon: number) =>
-    (boxWidth / 2 + (lon - (west + east) / 2) * squeeze * scale).toFixed(1);
-  const y = (lat: number) => (boxHeight / 2 - (lat - (south + north) / 2) * scale).toFixed(1);
-  return lines
-    .map((line) => `M${line.map(([lon, lat]) => `${x(lon)} ${y(lat)}`).join("L")}`)
-    .join("");
+  const point = ([lon, lat]: Position) => {
+    const x = boxWidth / 2 + (lon - (west + east) / 2) * squeeze * scale;
+    const y = boxHeight / 2 - (lat - (south + north) / 2) * scale;
+    return `${x.toFixed(1)} ${y.toFixed(1)}`;
+  };
+  return (lines: Position[][]) => lines.map((line) => `M${line.map(point).join("L")}`).join("");
 }
 
 interface Props {
   preview: string | null;
+  /** The whole of which `preview` is a part, drawn dotted under it. */
+  behind?: string | null;
   height?: number;
   /** "fill" takes the parent's width, for a card. */
   width?: number | "fill";
@@ -32,11 +35,15 @@ interface Props {
 /** A session's shape without a map, cheap enough for every row of a list. */
 export const TraceThumbnail = memo(function TraceThumbnail({
   preview,
+  behind,
   height = 64,
   width = height,
 }: Props) {
   const { tw, colors } = useTheme();
   const boxWidth = width === "fill" ? height * 2 : width;
+  const lines = preview ? previewLines(preview) : [];
+  const whole = behind ? previewLines(behind) : lines;
+  const pathOf = pathMaker(whole, boxWidth, height);
   return (
     <View
       aria-hidden
@@ -45,16 +52,25 @@ export const TraceThumbnail = memo(function TraceThumbnail({
         { height, width: width === "fill" ? "100%" : width },
       ]}
     >
-      {preview ? (
+      {whole.length > 0 ? (
         <Svg width="100%" height={height} viewBox={`0 0 ${boxWidth} ${height}`} testID="trace">
-          <Path
-            d={pathOf(preview, boxWidth, height)}
-            fill="none"
-            stroke={colors.brand}
-            strokeWidth={height > 100 ? 3 : 2}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
+          {behind && (
+            <Path
+              {...LINE}
+              d={pathOf(whole)}
+              stroke={colors.outline}
+              strokeWidth={2}
+              strokeDasharray="1 5"
+            />
+          )}
+          {preview && (
+            <Path
+              {...LINE}
+              d={pathOf(lines)}
+              stroke={colors.brand}
+              strokeWidth={height > 100 ? 3 : 2}
+            />
+          )}
         </Svg>
       ) : (
         <Icon name="snow-outline" color="muted" />

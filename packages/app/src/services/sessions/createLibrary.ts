@@ -118,8 +118,8 @@ export function createLibrary(deps: Dependencies) {
     },
 
     /** Saves under whoever is signed in. Saving the same id again changes nothing. */
-    async save(id: string, original: Original, choices: Choices & Edit, reviewed?: Review) {
-      const review = reviewed ?? (await reviewer.review(original, choices));
+    async save(id: string, original: Original, choices: Choices & Edit) {
+      const review = await reviewer.review(original, { ...choices, showEnds: true });
       const { visibility = "private" } = choices;
       const row = newRow(id, credentials.userId(), choices, original, review);
       await store.create(edited({ ...row, visibility, mapShared: true }), original);

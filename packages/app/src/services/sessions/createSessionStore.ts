@@ -74,8 +74,14 @@ export function createSessionStore({
     create: (session: LocalSession, original: Original) =>
       inTurn(async () => {
         if (get(session.id)?.original) return;
-        await files.write(pathOf(session.id), encodeTrackFile(session, original));
-        await writeRow(session);
+        try {
+          await files.write(pathOf(session.id), encodeTrackFile(session, original));
+          await writeRow(session);
+        } catch (error) {
+          // The recording may go on, and this shorter copy would then pass for it after a restart.
+          await files.remove(pathOf(session.id));
+          throw error;
+        }
       }),
 
     /** `change` gets the latest row, and returns the next one or nothing to leave it be. */
