@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from "bun:test";
 import { createApp } from "../src/app";
 import { sessions } from "../src/db/schema";
 import { inRolledBack, outcome } from "./support/api";
-import { isServed, ROLES, SECRETS, setScene } from "./support/scene";
+import { ROLES, SECRETS, setScene } from "./support/scene";
 import { PLACE } from "./support/skiing";
 
 const [OK, GONE, NO, OUT] = ["ok", "not_found", "not_allowed", "not_signed_in"];
@@ -104,7 +104,7 @@ test("the table has every route", () => {
   expect(Object.keys(ACCESS).sort()).toEqual(Object.keys(ENDPOINTS).sort());
 });
 
-test.each(Object.keys(ACCESS).filter(isServed))("%s", (name) =>
+test.each(Object.keys(ACCESS))("%s", (name) =>
   expectOutcomes(name, scene.inputs[name] ?? {}, ACCESS[name]),
 );
 

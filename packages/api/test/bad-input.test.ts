@@ -5,7 +5,7 @@ import fc from "fast-check";
 import { createApp } from "../src/app";
 import { sessions } from "../src/db/schema";
 import { inRolledBack, newId, outcome, PASSWORD } from "./support/api";
-import { isServed, setScene } from "./support/scene";
+import { setScene } from "./support/scene";
 import { PLACE, sessionBody, share } from "./support/skiing";
 
 const cursorOf = (key) => Buffer.from(JSON.stringify(key)).toString("base64url");
@@ -62,9 +62,7 @@ function* spoilt(value, odd) {
   }
 }
 
-const takingBodies = Object.keys(ENDPOINTS).filter(
-  (name) => ENDPOINTS[name].body && isServed(name),
-);
+const takingBodies = Object.keys(ENDPOINTS).filter((name) => ENDPOINTS[name].body);
 
 test.each(takingBodies)(
   "%s refuses a body that is not a JSON object, or is too large",

@@ -1,10 +1,8 @@
 // A shared session with everyone who can stand in some relation to it, and a valid call per route.
-import { ENDPOINTS, splitRoute } from "@ski/shared";
-import { createApp } from "../../src/app";
 import { groomerRoles } from "../../src/db/schema";
 import { SAMPLE_CATALOGUE, SAMPLE_FACILITY_ID } from "../../src/samples/catalogue";
 import { loadCatalogue } from "../../src/services/catalogue/load";
-import { db, newId, PASSWORD, startApi } from "./api";
+import { newId, PASSWORD, startApi } from "./api";
 import { about, comment, follow, PLACE, sessionBody, share } from "./skiing";
 
 export const ROLES = [
@@ -116,13 +114,4 @@ function inputsFor(api, { owner, unconfirmed }, session, written) {
     },
     requestRole: { body: { id: newId(), facilityId, note: "Note" } },
   };
-}
-
-/** Whether the server has a route for this endpoint. */
-export function isServed(name) {
-  const { method, path } = splitRoute(ENDPOINTS[name]);
-  const honoPath = `/api${path.replace(/\{(\w+)\}/g, ":$1")}`;
-  return createApp({ db }).routes.some(
-    (route) => route.method === method && route.path === honoPath,
-  );
 }
