@@ -1,0 +1,34 @@
+// The real API in process, on a database in memory that every test of a run shares.
+import { createApp, openMemoryDatabase } from "@ski/api";
+import { createApiCaller } from "@ski/shared";
+import { sql } from "drizzle-orm";
+import { issueToken } from "../../../packages/api/src/services/tokens";
+
+const { db } = await openMemoryDatabase();
+
+export const PASSWORD = "a long test password";
+
+export const query = async (text: string) => (await db.execute(sql.raw(text))).rows;
+
+export function startServer(now = () => Date.now()) {
+  const app = createApp({ db, clock: () => new Date(now()), requestsPerMinute: Infinity });
+  const transport = async (url, init) => app.request(url, init, { peerAddress: "192.0.2.1" });
+  const callApi = createApiCaller("http://api.test", transport);
+
+  return {
+    transport,
+
+    async signUp() {
+      const username = `test-${crypto.randomUUID().slice(0, 8)}`;
+      const body = { username, displayName: username, password: PASSWORD };
+      const { user, token } = await callApi("signUp", { body });
+      return { user, token, call: (name, input = {}) => callApi(name, input, { token }) };
+    },
+
+    /** What signing in answers, without the slow password check. */
+    admit: async (user) => ({
+      user,
+      token: await issueToken({ db, now: new Date(now()), userId: user.id }),
+    }),
+  };
+}
