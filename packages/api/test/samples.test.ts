@@ -38,6 +38,15 @@ test("the announced accounts sign in, and everything is named as a sample", asyn
   for (const name of names) expect(name).toStartWith("Sample");
 });
 
+test("the sample trail has reports and grooming to show", async () => {
+  const api = await startApi();
+  const params = { id: (await seed(api)).trailId };
+  const { items } = await api.guest("listReports", { params });
+  expect(items.map(({ isOfficial }) => isOfficial)).toEqual([false, true, false]);
+  expect(items[0]).toMatchObject({ createdAt: "2027-01-15T10:00:00.000Z", snowDepthCm: 35 });
+  expect((await api.guest("getTrail", { params })).lastTechnique).toBe("both");
+});
+
 test("seeding again changes nothing, and restores a deleted sample account", async () => {
   const api = await startApi();
   const { accounts } = await seed(api);

@@ -14,3 +14,4 @@ export { privacy } from "./privacy";
 export { feed } from "./feed";
 export { people } from "./people";
 export { sharing } from "./sharing";
+export { grooming } from "./grooming";

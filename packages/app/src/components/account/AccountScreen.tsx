@@ -1,6 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import { useFocusEffect } from "expo-router";
 import { ActivityIndicator } from "react-native";
+import { GroomerSection } from "@/components/grooming/GroomerSection";
 import { ListRow, Screen } from "@/components/ui";
 import { credentials } from "@/services/api";
 import { useUser } from "@/stores/account";
@@ -39,6 +40,8 @@ export function AccountScreen() {
           <LinkRow href="/blocked" icon="ban-outline" title={account.blocked} />
         </RowGroup>
       )}
+
+      {user && <GroomerSection />}
 
       {user && (
         <RowGroup title={account.settings}>

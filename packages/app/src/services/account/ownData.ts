@@ -9,6 +9,7 @@ import { useSettings } from "@/stores/settings";
 import { credentials } from "../api";
 import { outbox } from "../outbox";
 import { recorder } from "../recording";
+import { ownReports } from "../reports";
 import { library } from "../sessions";
 import { sessionStore } from "../sessions/storage";
 import { catchUp, loadFromPhone } from "../startup";
@@ -32,7 +33,7 @@ export const gatherExport = createExport({
   readPhone: async () => ({
     openRecording: openRecording(),
     sessions: await library.exportAll(),
-    reports: [],
+    reports: ownReports.sentAsGuest(),
     settings: useSettings.getState(),
   }),
 });

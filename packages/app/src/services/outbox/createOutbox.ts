@@ -44,8 +44,10 @@ const inOrder = (items: OutboxItem[]) => items.sort((a, b) => a.order - b.order)
 const isUpload = ({ write }: OutboxItem) => write.kind === "session";
 
 /** A guest's writes belong to whoever holds the phone. */
-export const isShownTo = (userId: string | null, { authorId }: OutboxItem): boolean =>
-  authorId === null || authorId === userId;
+export const isShownTo = (
+  userId: string | null,
+  { authorId }: Pick<OutboxItem, "authorId">,
+): boolean => authorId === null || authorId === userId;
 
 /** The queue that every write to the server passes through. */
 export function createOutbox(deps: Dependencies) {

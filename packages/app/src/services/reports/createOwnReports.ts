@@ -7,7 +7,7 @@ import {
 } from "@ski/shared";
 import { createStore } from "zustand/vanilla";
 import type { KeyValueStore } from "@/device/types";
-import type { Outbox } from "../outbox/createOutbox";
+import { isShownTo, type Outbox } from "../outbox/createOutbox";
 
 const PREFIX = "report:";
 /** How long a delivered report stays at the top of its list on this phone. */
@@ -35,43 +35,31 @@ interface Dependencies {
 
 export const isJustSent = ({ sentAt }: SentReport, now: number) => now - sentAt < PINNED_MS;
 
-/** A guest's reports belong to the phone, so they are also those of whoever is signed in on it. */
-export const isOwnReport = ({ authorId }: { authorId: string | null }, userId: string | null) =>
-  authorId === null || authorId === userId;
-
 /** Files this phone's condition reports, and remembers the ones that have been delivered. */
 export function createOwnReports({ keyValue, outbox, userId, now, ...deps }: Dependencies) {
   const state = createStore<{ sent: SentReport[] }>(() => ({ sent: [] }));
   const sent = () => state.getState().sent;
-
-  const queued = () =>
-    outbox.state
-      .getState()
-      .items.flatMap(({ write, authorId, refusal }) =>
-        write.kind === "report" ? [{ ...write.body, authorId, refusal }] : [],
-      );
 
   function isTooClose(tappedAt: number): boolean {
     const { after, before } = reportWindow(now());
     return tappedAt > after.getTime() && tappedAt < before.getTime();
   }
 
-  function isTooSoon(trailId: string, authorId = userId()): boolean {
-    const earlier = [
-      ...sent().map(({ report, tappedAt }) => ({ ...report, tappedAt })),
-      ...queued()
-        .filter(({ refusal }) => !refusal)
-        .map((report) => ({ ...report, tappedAt: Date.parse(report.createdAt) })),
-    ];
-    return earlier.some(
-      (report) =>
-        report.trailId === trailId && isOwnReport(report, authorId) && isTooClose(report.tappedAt),
-    );
+  function isTooSoon(trailId: string): boolean {
+    const delivered = sent()
+      .filter(({ report }) => report.trailId === trailId && isShownTo(userId(), report))
+      .map(({ tappedAt }) => tappedAt);
+    const waiting = outbox
+      .unsent()
+      .flatMap(({ write, refusal }) =>
+        write.kind === "report" && write.body.trailId === trailId && !refusal
+          ? Date.parse(write.body.createdAt)
+          : [],
+      );
+    return [...delivered, ...waiting].some(isTooClose);
   }
 
   outbox.onDelivered("report", async ({ body }, report) => {
-    // Gone from the queue if the phone was wiped while it was on its way.
-    if (!queued().some(({ id }) => id === body.id)) return;
     const tappedAt = Date.parse(body.createdAt);
     const record: SentReport = { format: 1, tappedAt, sentAt: now(), report };
     await keyValue.set(PREFIX + report.id, JSON.stringify(record));
@@ -98,7 +86,7 @@ export function createOwnReports({ keyValue, outbox, userId, now, ...deps }: Dep
       const authorId = userId();
       const guestKey = authorId === null ? await deps.guestKeyFor(trailId) : undefined;
       // Nothing is awaited between this check and the queue, so a double tap files one report.
-      if (isTooSoon(trailId, authorId)) throw new Refusal("report_too_soon", "Too soon");
+      if (isTooSoon(trailId)) throw new Refusal("report_too_soon", "Too soon");
       const createdAt = new Date(now()).toISOString();
       const body = { ...observed, id: deps.newId(), trailId, mode, createdAt, guestKey };
       await outbox.add({ kind: "report", body, trailName: name }, authorId);

@@ -1,6 +1,6 @@
 import { reportsListedSince, type Account, type ConditionReport } from "@ski/shared";
-import type { OutboxItem } from "../outbox/createOutbox";
-import { isJustSent, isOwnReport, type ReportedTrail, type SentReport } from "./createOwnReports";
+import { isShownTo, type OutboxItem } from "../outbox/createOutbox";
+import { isJustSent, type ReportedTrail, type SentReport } from "./createOwnReports";
 
 export interface ReportRow {
   report: ConditionReport;
@@ -39,7 +39,7 @@ export function reportRows(sources: Sources): ReportRow[] {
   const { trail, user, now, listed, unsent } = sources;
   const userId = user?.id ?? null;
   const sent = sources.sent.filter(
-    ({ report }) => report.trailId === trail.id && isOwnReport(report, userId),
+    ({ report }) => report.trailId === trail.id && isShownTo(userId, report),
   );
   const pinned = [
     ...sent

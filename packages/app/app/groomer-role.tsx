@@ -1,0 +1,1 @@
+export { RoleRequestScreen as default } from "@/components/grooming/RoleRequestScreen";

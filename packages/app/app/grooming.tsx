@@ -1,0 +1,1 @@
+export { GroomingScreen as default } from "@/components/grooming/GroomingScreen";

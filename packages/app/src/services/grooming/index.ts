@@ -1,0 +1,23 @@
+import type { Facility, GroomingBody } from "@ski/shared";
+import { newId } from "@/device/crypto";
+import { credentials } from "../api";
+import { outbox } from "../outbox";
+import type { GroomingTime } from "./time";
+
+interface Log extends Pick<GroomingBody, "trailIds" | "technique"> {
+  time: GroomingTime;
+}
+
+export function logGrooming(facility: Facility, { time, ...log }: Log): Promise<void> {
+  const groomedAt = new Date(time ?? Date.now()).toISOString();
+  const body = { ...log, id: newId(), facilityId: facility.id, groomedAt };
+  return outbox.add({ kind: "grooming", body, facilityName: facility.name });
+}
+
+export function requestGroomerRole(facility: Facility, note?: string): Promise<void> {
+  const body = { id: newId(), facilityId: facility.id, note };
+  return outbox.add({ kind: "roleRequest", body, facilityName: facility.name });
+}
+
+// The account lists its open requests, and takes over from the outbox in showing this one.
+outbox.onDelivered("roleRequest", () => credentials.refresh());
