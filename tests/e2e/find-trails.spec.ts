@@ -126,7 +126,7 @@ test("offline, search and trails come from the phone and say how old they are", 
   await button(page, "Sample ski stadium").click();
   await button(page, "Sample long loop").click();
   await expect(page.getByRole("heading", { name: "Sample long loop" })).toBeVisible();
-  await expect(shown(page, /^Groomed .* – |^No grooming logged/).last()).toBeVisible();
+  await expect(shown(page, /^Groomed .* – |^No grooming known/).last()).toBeVisible();
   await expect(shown(page, "Saved on this phone, updated")).toBeVisible();
 });
 

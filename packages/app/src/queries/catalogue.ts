@@ -1,6 +1,7 @@
 import { LIMITS, type Mode } from "@ski/shared";
 import { useQuery, type FetchStatus } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
+import { useDebounce } from "use-debounce";
 import { useStore } from "zustand";
 import { api } from "@/services/api";
 import { catalogue } from "@/services/trails";
@@ -74,22 +75,13 @@ export function useFacilitiesWith(kind: Mode): Set<string> | undefined {
   return isComplete && !isFetching ? data : undefined;
 }
 
-function useAfterPause(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
-
 /**
  * Searches as the user types. The phone's copy answers first and the server's answer replaces it,
  * since only the server knows which towns are not covered. `data` is undefined until there is an
  * answer (show `QueryStatus`), and `savedAt` is set when the server cannot be asked.
  */
 export function useFacilitySearch(text: string) {
-  const q = useAfterPause(text.trim().slice(0, LIMITS.searchChars));
+  const [q] = useDebounce(text.trim().slice(0, LIMITS.searchChars), TYPING_PAUSE_MS);
   const { isComplete, checkedAt } = useCatalogueStatus("ski");
   const saved = useCatalogue("search", async () => (q ? catalogue.search(q) : null), q);
   const server = useQuery({

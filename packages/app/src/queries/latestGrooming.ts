@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { api } from "@/services/api";
 import { outbox } from "@/services/outbox";
 import { withLogs, type GroomingByTrail } from "@/services/trails/grooming";
+import { useConnection } from "@/stores/connection";
 import { useUnsent } from "@/stores/unsent";
 import { queryClient } from "./client";
 
@@ -32,14 +33,15 @@ outbox.onDelivered("grooming", async ({ body }) => {
 
 /** Every trail's latest grooming, with this phone's unsent logs laid over the server's. */
 export function useLatestGrooming() {
-  const { data = NONE, dataUpdatedAt, isPaused, isError } = useQuery(latestGrooming);
+  const { data = NONE, dataUpdatedAt, isError } = useQuery(latestGrooming);
+  const isOnline = useConnection((state) => state.isOnline);
   const unsent = useUnsent("grooming");
   const byTrail = useMemo(() => {
     const logs = unsent.filter(({ refusal }) => !refusal).map(({ write }) => write.body);
     return withLogs(data, logs);
   }, [data, unsent]);
   /** When the server last answered, if it cannot be asked now. */
-  const savedAt = (isPaused || isError) && dataUpdatedAt > 0 ? dataUpdatedAt : null;
+  const savedAt = (!isOnline || isError) && dataUpdatedAt > 0 ? dataUpdatedAt : null;
   return { byTrail, savedAt };
 }
 

@@ -4,6 +4,7 @@ import { watchConnection } from "@/device/network";
 import { loadOfflineCache } from "@/queries/offlineCache";
 import { useConnection } from "@/stores/connection";
 import { loadStoredStates } from "@/stores/storedState";
+import { chooseFacility } from "@/stores/trailMap";
 import { credentials } from "./api";
 import "./feed";
 import { outbox } from "./outbox";
@@ -17,6 +18,7 @@ const SEND_EVERY_MS = 10_000;
 
 /** Reads everything that is kept on the phone: at launch, and again after it is wiped. */
 export async function loadFromPhone(): Promise<void> {
+  chooseFacility(null);
   await Promise.all([credentials.load(), outbox.load(), loadStoredStates(), catalogue.load()]);
   await Promise.all([library.load(), ownReports.load(), loadOfflineCache()]);
   // After the library, which tells it whether a log was saved just before the app was killed.

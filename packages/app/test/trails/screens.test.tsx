@@ -91,7 +91,7 @@ test("a lit track says that it may not be skied, and that its line is not known"
   await renderApp(`/trail/${items.find((trail) => trail.litTrackOnly).id}`);
   await screen.findByText(/^A lit exercise track/);
   expect(screen.getByText(/line is not known/)).toBeOnTheScreen();
-  expect(screen.getByText("No grooming logged")).toBeOnTheScreen();
+  expect(screen.getByText("No grooming known")).toBeOnTheScreen();
 });
 
 test("a link to a trail that does not exist says so", async () => {

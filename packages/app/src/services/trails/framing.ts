@@ -1,13 +1,14 @@
 import type { Camera, MapView } from "@ski/map";
 import type { Bounds, Position } from "@ski/shared";
 import { boundsOf, METRES_PER_DEGREE, metresPerDegreeEast } from "@ski/shared/track";
+import type { ListedTrail } from "./countyFile";
 
 /** A little further out than the map starts to draw lines, so that they are there by then. */
 const LINES_FROM_ZOOM = 10;
 /** The area is rounded outwards to this, so that most pans read nothing. */
 const GRID_DEGREES = 0.25;
-/** Kept in view around a pin, which alone would be shown against blank ground. */
-const SURROUNDINGS_M = 600;
+/** Kept in view around a place. Pins get more, or they would be shown against blank ground. */
+const SURROUNDINGS_M = { lines: 300, pins: 1500 };
 
 /** The area whose lines the map needs, or null when it is so far out that pins will do. */
 export function areaToDraw(camera: Camera | null): Bounds | null {
@@ -19,9 +20,10 @@ export function areaToDraw(camera: Camera | null): Bounds | null {
 }
 
 /** A view of a place and its trails. */
-export function viewOf([lon, lat]: Position, trails: { bounds: Bounds }[] = []): MapView {
-  const across = SURROUNDINGS_M / metresPerDegreeEast(lat);
-  const along = SURROUNDINGS_M / METRES_PER_DEGREE;
+export function viewOf([lon, lat]: Position, trails: ListedTrail[] = []): MapView {
+  const aroundM = SURROUNDINGS_M[trails.some(({ hasLine }) => hasLine) ? "lines" : "pins"];
+  const across = aroundM / metresPerDegreeEast(lat);
+  const along = aroundM / METRES_PER_DEGREE;
   const boxes: Bounds[] = [
     [lon - across, lat - along, lon + across, lat + along],
     ...trails.map(({ bounds }) => bounds),

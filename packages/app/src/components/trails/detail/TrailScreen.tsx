@@ -1,6 +1,8 @@
 import type { Trail } from "@ski/shared";
 import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
+import { ReportChips } from "@/components/reports/ReportChips";
+import { TrailReports } from "@/components/reports/TrailReports";
 import { Button, Figure, Notice, QueryStatus, Screen, Text } from "@/components/ui";
 import { useTrail } from "@/queries/catalogue";
 import { useLatestGrooming } from "@/queries/latestGrooming";
@@ -59,6 +61,8 @@ function Detail({ trail }: { trail: Trail }) {
       {!isRoute && <LastGrooming trailId={trail.id} />}
       {showsGradient && <Gradient profile={trail.elevationProfile} />}
       {isRoute && <CrossingsAndWidth route={trail} />}
+      <ReportChips trail={trail} />
+      <TrailReports trail={trail} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { MapView, TrailMapHandle } from "@ski/map";
+import { SWEDEN_BOUNDS } from "@ski/shared/basemap";
 import { positionOf } from "@ski/shared/track";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { AppMap } from "@/components/map/AppMap";
 import { Icon, Touchable } from "@/components/ui";
@@ -60,6 +61,12 @@ export function MapScreen() {
   const position = usePosition();
   const content = useMapContent(mode);
   const { sheet, ...presses } = useMapPresses(content, moveMap);
+
+  // When the phone is wiped, the map must not go on showing, and saving, where the user was.
+  useEffect(
+    () => useLastView.subscribe(({ camera }) => camera ?? moveMap({ bounds: SWEDEN_BOUNDS })),
+    [moveMap],
+  );
 
   async function goToUser() {
     setLocating(true);

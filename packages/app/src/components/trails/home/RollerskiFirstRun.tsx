@@ -2,6 +2,7 @@ import type { MapView } from "@ski/map";
 import { positionOf, type Place } from "@ski/shared/track";
 import { router } from "expo-router";
 import { useEffect, useState } from "react";
+import { ReportChips } from "@/components/reports/ReportChips";
 import { Button, Icon, ListRow, Notice, Text } from "@/components/ui";
 import { useCatalogue, useCatalogueStatus } from "@/queries/catalogue";
 import { catalogue, trailTitle } from "@/services/trails";
@@ -18,12 +19,22 @@ interface Props {
   moveMap: (view: MapView) => void;
 }
 
+/** A route this near is shown together with the user. */
+const IN_ONE_VIEW_M = 10_000;
+
 const finish = () => useSettings.setState({ rollerskiFirstRunDone: true });
 
 const Finding = () => <Text color="muted">{strings.trails.findingRoute}</Text>;
 
-function Suggestion({ route, distanceM, moveMap }: NearestRoute & Props) {
-  useEffect(() => moveMap(viewOf(route.location.coordinates, [route])), [route, moveMap]);
+function Suggestion({ route, distanceM, place, moveMap }: NearestRoute & { place: Place } & Props) {
+  useEffect(() => {
+    const around = distanceM < IN_ONE_VIEW_M ? positionOf(place) : route.location.coordinates;
+    moveMap(viewOf(around, [route]));
+  }, [route, distanceM, place, moveMap]);
+  const showReport = () => {
+    finish();
+    openTrail(route.id);
+  };
   return (
     <>
       <ListRow
@@ -32,6 +43,7 @@ function Suggestion({ route, distanceM, moveMap }: NearestRoute & Props) {
         trailing={<Icon name="chevron-forward" color="muted" />}
         onPress={() => openTrail(route.id)}
       />
+      <ReportChips trail={route} title={strings.trails.rateSurface} onSaved={showReport} />
     </>
   );
 }
@@ -43,7 +55,7 @@ function Nearest({ place, moveMap }: { place: Place } & Props) {
   );
   if (data === undefined) return <Finding />;
   if (data === null) return <Notice text={strings.trails.noRoutes} />;
-  return <Suggestion {...data} moveMap={moveMap} />;
+  return <Suggestion {...data} place={place} moveMap={moveMap} />;
 }
 
 function SearchInstead() {
