@@ -10,14 +10,7 @@ import {
 import { createStore } from "zustand/vanilla";
 import type { FileStore, Tracker } from "../../device/types";
 import { createGpsWatch, type GpsState } from "./gpsWatch";
-import {
-  createLogWriter,
-  listLogs,
-  readLog,
-  removeLog,
-  type LogHeader,
-  type LogWriter,
-} from "./logFile";
+import { createLogWriter, listLogs, readLog, type LogHeader, type LogWriter } from "./logFile";
 import { recoveryOf, type RecordingStatus } from "./recovery";
 
 export interface Recording extends LogHeader {
@@ -108,16 +101,18 @@ export function createRecorder({ files, location, now, newId, isSaved }: Depende
   }
 
   /** False if the log holds nothing to go on with. */
-  async function reopen(id: string): Promise<boolean> {
-    const { header, entries } = await readLog(files, id);
-    if (entries.length === 0 || isSaved(id)) {
-      await removeLog(files, id);
+  async function reopen(writer: LogWriter): Promise<boolean> {
+    const { header, entries: written } = await readLog(files, writer.id);
+    if (written.length === 0 || isSaved(writer.id)) {
+      // If it will not go, it is found again at the next launch.
+      await writer.remove().catch(() => {});
       return false;
     }
     if (!header) return false;
+    const entries = written.concat(writer.unwrittenEntries());
     const { status, events } = recoveryOf(entries, now());
     recording = { ...header, status, isInterrupted: status === "paused" };
-    log = createLogWriter(files, id);
+    log = writer;
     for (const entry of entries) track.add(entry);
     events.forEach(note);
     return true;
@@ -131,12 +126,12 @@ export function createRecorder({ files, location, now, newId, isSaved }: Depende
       if (isWiped || isSaved(recording.id)) await closeOpen();
       return;
     }
+    const writers = ids.map((id) => (log?.id === id ? log : createLogWriter(files, id)));
     log = null;
-    for (const id of ids) if (await reopen(id)) break;
+    for (const writer of writers) if (await reopen(writer)) break;
     isLoaded = true;
-    // The screen does not wait for the phone's location service.
+    // The first screen does not wait for the phone's location service.
     void settle();
-    await (log as LogWriter | null)?.flush();
   }
 
   async function store(fixes: Fix[]): Promise<void> {

@@ -1,4 +1,5 @@
 import { MAX_ACCURACY_M, type Fix } from "@ski/shared/track";
+import { shallow } from "zustand/vanilla/shallow";
 import type { LocationAccess, Tracker } from "../../device/types";
 
 /** Longer than the phone holds fixes back while the screen is off. */
@@ -17,8 +18,6 @@ export type GpsState =
   | "approximate"
   | "notAllowed";
 
-const isUsable = (access: LocationAccess) => access.permission === "granted" && access.isSwitchedOn;
-
 /** Keeps the phone's GPS on exactly while it is wanted, and tells how it is doing. */
 export function createGpsWatch(tracker: Tracker, now: () => number, isWanted: () => boolean) {
   let access: LocationAccess = { permission: "granted", isPrecise: true, isSwitchedOn: true };
@@ -31,10 +30,10 @@ export function createGpsWatch(tracker: Tracker, now: () => number, isWanted: ()
     const before = access;
     access = await tracker.access();
     // A phone ends the stream when access goes, and does not restart it when access returns.
-    if (!isUsable(access) || access.isPrecise !== before.isPrecise) isRunning = false;
+    if (!shallow(access, before)) isRunning = false;
     if (isRunning || access.permission !== "granted") return;
     await tracker.start();
-    isRunning = access.isSwitchedOn;
+    isRunning = true;
   }
 
   async function switchOff(): Promise<void> {

@@ -23,8 +23,6 @@ export const listLogs = async (files: FileStore): Promise<string[]> =>
     name.endsWith(ENDING) ? name.slice(0, -ENDING.length) : [],
   );
 
-export const removeLog = (files: FileStore, id: string) => files.remove(pathOf(id));
-
 /** The header is null if it was cut off, or is of a format that this release does not know. */
 export async function readLog(files: FileStore, id: string) {
   const text = (await files.readText(pathOf(id))) ?? "";
@@ -69,7 +67,9 @@ export function createLogWriter(files: FileStore, id: string) {
   const flush = (): Promise<unknown> => (turn = turn.then(writeAll));
 
   return {
+    id,
     flush,
+    unwrittenEntries: () => parseFixLog(unwritten.map(({ text }) => text).join("")),
     isFailing: () => isFailing,
     addHeader(header: LogHeader): void {
       const text = `${JSON.stringify({ format: FORMAT, ...header })}\n`;
@@ -87,7 +87,7 @@ export function createLogWriter(files: FileStore, id: string) {
     /** Waits for appends under way and drops later ones, which would bring the file back. */
     remove(): Promise<void> {
       const removal = turn.then(async () => {
-        await removeLog(files, id);
+        await files.remove(pathOf(id));
         isRemoved = true;
       });
       turn = removal.catch(() => {});

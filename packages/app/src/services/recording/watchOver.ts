@@ -6,9 +6,9 @@ const CHECK_UP_EVERY_MS = 3000;
 
 /** While the app is open: runs the timer, and notices changes to GPS and storage. */
 export function watchOverRecording(): () => void {
-  const isOpen = () => recorder.opened() !== null;
-  const clock = setInterval(() => isOpen() && recorder.refresh(), CLOCK_EVERY_MS);
-  const checks = setInterval(recorder.checkUp, CHECK_UP_EVERY_MS);
+  const isSeen = () => recorder.opened() !== null && AppState.currentState !== "background";
+  const clock = setInterval(() => isSeen() && recorder.refresh(), CLOCK_EVERY_MS);
+  const checks = setInterval(() => isSeen() && recorder.checkUp(), CHECK_UP_EVERY_MS);
   const appState = AppState.addEventListener("change", (status) => {
     if (status === "active") void recorder.checkUp();
   });
