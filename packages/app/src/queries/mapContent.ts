@@ -1,12 +1,9 @@
 import type { MapTrail } from "@ski/map";
 import type { Bounds, Facility, Mode } from "@ski/shared";
 import { useMemo } from "react";
-import { useShallow } from "zustand/react/shallow";
 import { catalogue, type BoundedTrail, type ListedTrail } from "@/services/trails";
-import { areaToDraw } from "@/services/trails/framing";
 import { toneOf } from "@/services/trails/grooming";
 import { useNow } from "@/stores/clock";
-import { useLastView } from "@/stores/trailMap";
 import { useCatalogue } from "./catalogue";
 import { useLatestGrooming } from "./latestGrooming";
 
@@ -27,9 +24,8 @@ async function readContent(mode: Mode, area: Bounds | null): Promise<Content> {
   return { isOverview: false, trails, facilities: facilities.filter(({ id }) => inUse.has(id)) };
 }
 
-/** What the map shows around its current view. */
-export function useMapContent(mode: Mode) {
-  const area = useLastView(useShallow(({ camera }) => areaToDraw(camera)));
+/** What a map shows of an area; of the whole country if that is null. */
+export function useMapContent(mode: Mode, area: Bounds | null) {
   const { data = NOTHING } = useCatalogue(`map/${mode}`, () => readContent(mode, area), area);
   const { byTrail } = useLatestGrooming();
   const now = useNow(60_000);

@@ -14,7 +14,6 @@ export const recording = translated({
     pause: "Pause",
     resume: "Resume",
     stop: "Stop",
-    discard: "Discard",
     status: { recording: "Recording", paused: "Paused", stopped: "Not saved yet" },
     time: "Time",
     distance: "Distance (km)",
@@ -54,11 +53,6 @@ export const recording = translated({
     interruptedTitle: "You have an unfinished session",
     interruptedBody: (started: string, km: string, time: string) =>
       `Started ${started}: ${km} km in ${time}. The app was closed, and everything up to then was kept.`,
-    discardQuestion: {
-      title: "Discard this session?",
-      body: "The route and its totals are deleted. This cannot be undone.",
-      confirm: "Discard",
-    },
     notificationTitle: "Recording your session",
     notificationBody: "Open the app to pause or stop.",
     denied: {
@@ -82,7 +76,6 @@ export const recording = translated({
     pause: "Pausa",
     resume: "Fortsätt",
     stop: "Stoppa",
-    discard: "Släng",
     status: { recording: "Spelar in", paused: "Pausat", stopped: "Inte sparat än" },
     time: "Tid",
     distance: "Sträcka (km)",
@@ -121,11 +114,6 @@ export const recording = translated({
     interruptedTitle: "Du har ett oavslutat pass",
     interruptedBody: (started, km, time) =>
       `Startat ${started}: ${km} km på ${time}. Appen stängdes, och allt fram till dess finns kvar.`,
-    discardQuestion: {
-      title: "Slänga passet?",
-      body: "Rutten och dess siffror raderas. Det går inte att ångra.",
-      confirm: "Släng",
-    },
     notificationTitle: "Spelar in ditt pass",
     notificationBody: "Öppna appen för att pausa eller stoppa.",
     denied: {

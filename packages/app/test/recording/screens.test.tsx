@@ -11,7 +11,11 @@ jest.mock("expo-linking", () => ({
   openSettings: jest.fn(async () => {}),
 }));
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+async function press(name) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
 const logs = () => [...disk.files.keys()].filter((uri) => uri.includes("/recording/"));
 
 /** 4.4 m a second, from a second after now. */
@@ -54,9 +58,9 @@ test("a double tap asks once and starts one session; start, pause and stop are f
 
   await press("Pause");
   await press("Stop");
-  await waitFor(() => expect(screen).toHavePathname("/summary"));
+  await screen.findByRole("button", { name: "Save private" });
   expect(impactAsync).toHaveBeenCalledTimes(3);
-  expect(gps.registered.size).toBe(0);
+  await waitFor(() => expect(gps.registered.size).toBe(0));
 });
 
 test("a denial is explained, opens the phone's settings, and makes no session", async () => {

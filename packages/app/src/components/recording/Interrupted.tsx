@@ -26,13 +26,13 @@ export function InterruptedActions({ onChoose }: { onChoose?: () => void }) {
           variant="secondary"
           label={strings.common.save}
           onPress={choose(stopRecording)}
-          style={tw`min-h-16 grow`}
+          style={tw`min-h-16 min-w-28 grow`}
         />
         <Button
           variant="secondary"
-          label={texts.discard}
+          label={strings.sessions.discard}
           onPress={choose(discardRecording)}
-          style={tw`min-h-16 grow`}
+          style={tw`min-h-16 min-w-28 grow`}
         />
       </View>
     </>

@@ -1,4 +1,4 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button, Notice, Screen } from "@/components/ui";
 import { pauseRecording, resumeRecording, stopRecording } from "@/services/recording/actions";
 import type { Recording } from "@/services/recording/createRecorder";
@@ -11,19 +11,23 @@ import { GpsNotice, StorageNotice } from "./notices";
 import { SimulationNotice } from "./Simulation";
 import { StatusPills } from "./StatusPills";
 
+const MAX_FONT_SCALE_IN_A_ROW = 1.4;
+
 /** Far apart, so that a glove meant for one cannot land on the other. */
 function Controls({ isPaused }: { isPaused: boolean }) {
   const { tw } = useTheme();
   const texts = strings.recording;
+  const isSideBySide = useWindowDimensions().fontScale <= MAX_FONT_SCALE_IN_A_ROW;
+  const button = isSideBySide && tw`flex-1 flex-col gap-0 px-1`;
   return (
-    <View style={tw`flex-row flex-wrap justify-between gap-x-12 gap-y-6`}>
+    <View style={isSideBySide ? tw`flex-row gap-12` : tw`gap-8`}>
       <Button
         size="glove"
         variant={isPaused ? "primary" : "secondary"}
         icon={isPaused ? "play" : "pause"}
         label={isPaused ? texts.resume : texts.pause}
         onPress={isPaused ? resumeRecording : pauseRecording}
-        style={tw`min-w-40 grow`}
+        style={button}
       />
       <Button
         size="glove"
@@ -31,7 +35,7 @@ function Controls({ isPaused }: { isPaused: boolean }) {
         icon="stop"
         label={texts.stop}
         onPress={stopRecording}
-        style={tw`px-2 min-w-30 grow`}
+        style={button}
       />
     </View>
   );
@@ -46,7 +50,7 @@ export function LiveRecorder({ recording }: { recording: Recording }) {
       footer={isInterrupted ? <InterruptedActions /> : <Controls isPaused={status === "paused"} />}
     >
       <View style={tw`min-h-24 flex-1 border-b border-line`}>
-        <LiveMap />
+        <LiveMap mode={recording.sport === "rollerski" ? "rollerski" : "ski"} />
         <StatusPills recording={recording} />
       </View>
       <ScrollView
@@ -54,7 +58,8 @@ export function LiveRecorder({ recording }: { recording: Recording }) {
         contentContainerStyle={tw`w-full max-w-2xl gap-3 self-center px-4 py-3`}
       >
         <StorageNotice />
-        {isInterrupted ? <Notice text={strings.recording.interruptedTitle} /> : <GpsNotice />}
+        {isInterrupted && <Notice text={strings.recording.interruptedTitle} />}
+        {status === "recording" && <GpsNotice />}
         <SimulationNotice />
         <LiveFigures />
       </ScrollView>

@@ -5,13 +5,12 @@ import { View } from "react-native";
 import { Button, EmptyState, ListRow, QueryStatus, Screen, Section, Text } from "@/components/ui";
 import { useReview } from "@/queries/review";
 import { recorder } from "@/services/recording";
+import { discardRecording, resumeRecording } from "@/services/recording/actions";
 import type { Recording } from "@/services/recording/createRecorder";
 import { defaultTitle } from "@/services/sessions/titles";
 import { useUser } from "@/stores/account";
-import { askToConfirm } from "@/stores/confirmation";
 import { useRecorder, useRecording } from "@/stores/recording";
 import { useSummaryDraft } from "@/stores/summaryDraft";
-import { showError } from "@/stores/toast";
 import * as strings from "@/strings";
 import { formatDayAndTime } from "@/strings/format";
 import { useTheme } from "@/theme";
@@ -23,18 +22,6 @@ import { SharePreview } from "./SharePreview";
 import { SkiedTrails } from "./SkiedTrails";
 import { TitleAndSport, titleToSave } from "./TitleAndSport";
 import { TrimRows } from "./TrimRows";
-
-function resume() {
-  recorder.resume().catch(showError);
-  router.dismissTo("/record");
-}
-
-async function discard() {
-  const { discardTitle: title, discardBody: body, discard: confirm } = strings.sessions;
-  if (!(await askToConfirm({ title, body, confirm, destructive: true }))) return;
-  await recorder.close();
-  router.dismissTo("/record");
-}
 
 function Summary({ recording }: { recording: Recording }) {
   const { tw } = useTheme();
@@ -71,7 +58,7 @@ function Summary({ recording }: { recording: Recording }) {
     >
       <View style={tw`-mb-2 flex-row flex-wrap items-center justify-between gap-2`}>
         <Text color="muted">{formatDayAndTime(summary.startedAt)}</Text>
-        <Button variant="secondary" icon="play" label={sessions.resume} onPress={resume} />
+        <Button variant="secondary" icon="play" label={sessions.resume} onPress={resumeRecording} />
       </View>
       <TraceOrWhyNot summary={summary} />
       <SessionFigures session={summary} />
@@ -99,7 +86,7 @@ function Summary({ recording }: { recording: Recording }) {
             icon="trash-outline"
             color="dangerInk"
             title={sessions.discard}
-            onPress={() => discard().catch(showError)}
+            onPress={discardRecording}
           />
         </View>
       </Section>

@@ -34,7 +34,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
             accessible={false}
             tabIndex={-1}
             onPress={onClose}
-            style={{ flexGrow: 1, minHeight: top + 24 }}
+            style={{ flexGrow: 1, minHeight: top + 24, outlineWidth: 0, outlineStyle: "solid" }}
           />
           <View
             style={[

@@ -58,15 +58,17 @@ export function resumeRecording(): void {
   showRecordTab();
 }
 
-export async function stopRecording(): Promise<void> {
+/** The summary opens at once, and takes in the last fixes as they come. */
+export function stopRecording(): void {
   hapticTick();
-  await recorder.stop();
-  if (recorder.opened()?.status === "stopped") showSummary();
+  void recorder.stop();
+  showSummary();
 }
 
 export async function discardRecording(): Promise<void> {
-  const question = { ...strings.recording.discardQuestion, destructive: true };
-  if (await askToConfirm(question)) await recorder.close().catch(showError);
+  const { discardTitle: title, discardBody: body, discard: confirm } = strings.sessions;
+  if (!(await askToConfirm({ title, body, confirm, destructive: true }))) return;
+  await recorder.close().then(showRecordTab, showError);
 }
 
 /** For a permission that was withdrawn, or ran out, during a session. */

@@ -85,13 +85,15 @@ export function createRecorder({ files, location, now, newId, isSaved }: Depende
   }
 
   async function change(status: RecordingStatus, event: ControlEvent["event"]): Promise<void> {
-    if (!recording || recording.status === status) return;
-    recording = { ...recording, status, isInterrupted: false };
-    note({ t: now(), event });
+    if (recording && recording.status !== status) {
+      recording = { ...recording, status, isInterrupted: false };
+      note({ t: now(), event });
+    }
     await settle();
   }
 
   async function closeOpen(): Promise<void> {
+    if (!recording) return gps.align();
     // Stopped first, so that GPS is off even if the log cannot be deleted.
     await change("stopped", "stop");
     await log?.remove();

@@ -6,6 +6,8 @@ import type { Choices } from "./types";
 
 /** The log is deleted only once the session is safely stored. */
 export async function saveRecording(id: string, choices: Choices & { visibility: Visibility }) {
+  // Waits for the fixes that the phone still held at Stop.
+  await recorder.stop();
   await library.save(id, recorder.summary(), choices);
   rememberSport(choices.sport);
   await recorder.close();

@@ -3,10 +3,12 @@ import { SWEDEN_BOUNDS } from "@ski/shared/basemap";
 import { positionOf } from "@ski/shared/track";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { AppMap } from "@/components/map/AppMap";
 import { Icon, Touchable } from "@/components/ui";
 import { useMapContent } from "@/queries/mapContent";
 import { startRecording } from "@/services/recording/actions";
+import { areaToDraw } from "@/services/trails/framing";
 import { locate, usePosition } from "@/stores/position";
 import { useSettings } from "@/stores/settings";
 import { showError, showProblem } from "@/stores/toast";
@@ -59,7 +61,8 @@ export function MapScreen() {
   const [isLocating, setLocating] = useState(false);
   const mode = useSettings((state) => state.mode);
   const position = usePosition();
-  const content = useMapContent(mode);
+  const area = useLastView(useShallow(({ camera }) => areaToDraw(camera)));
+  const content = useMapContent(mode, area);
   const { sheet, ...presses } = useMapPresses(content, moveMap);
 
   // When the phone is wiped, the map must not go on showing, and saving, where the user was.
