@@ -68,6 +68,17 @@ test("each install hides its own circle, and always the same one", () => {
   expect(firstShown("install 0")).toBe(distances[0]);
 });
 
+test("the offset at a known start does not give away the offset at another", () => {
+  const hiddenM = (degreesNorth) => {
+    const moved = fixes.map((fix) => ({ ...fix, lat: fix.lat + degreesNorth }));
+    return metresBetween(moved[0], hideEnds([moved], "secret")[0][0]);
+  };
+  const elsewhere = Array.from({ length: 30 }, (_, i) => hiddenM(i / 10));
+  expect(Math.max(...elsewhere) - Math.min(...elsewhere)).toBeGreaterThan(80);
+  // Ten metres of GPS noise at the door moves the circle by no more than a stride.
+  expect(Math.abs(hiddenM(0.00009) - hiddenM(0))).toBeLessThan(5);
+});
+
 test("a trimmed session still hides where it really began", () => {
   const laps = [outing([{ sec: 2160, kmh: 14, bend: 0.5 }]).fixes];
   const trimmed = trimTrack(laps, T0 + 360_000, T0 + 1800_000);

@@ -29,7 +29,7 @@ function placeOf({ track, trails, splits, ascentM }: SessionBody) {
   };
 }
 
-export function editFrom(body: SessionBody, now: Date): Edit {
+export function editFrom({ sharesNow, ...body }: SessionBody, now: Date): Edit {
   const claim = body.editedAt ? new Date(body.editedAt) : null;
   const facts = {
     ...body,

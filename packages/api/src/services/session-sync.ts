@@ -55,10 +55,12 @@ export async function saveSession(me: Actor, body: SessionBody): Promise<Session
     const [stored] = await tx.select().from(sessions).where(isThis);
     if (stored) {
       if (stored.ownerId !== me.userId) throw noSuchSession();
-      if (!changes(edit, stored)) return false;
+      const staysPrivate = stored.visibility === "private" && body.sharesNow === false;
+      const allowed = staysPrivate ? editFrom({ ...body, visibility: "private" }, me.now) : edit;
+      if (!changes(allowed, stored)) return false;
       await tx
         .update(sessions)
-        .set({ ...edit, version })
+        .set({ ...allowed, version })
         .where(isThis);
       return true;
     }

@@ -55,9 +55,11 @@ const sessionExtras = z.object({
  * An optional field that is left out keeps its stored value, so a phone without the track can
  * still rename a session. A private session keeps no track, trails, splits or ascent.
  */
-export const sessionBody = sessionFacts.extend(
-  sessionExtras.extend({ track: trackText.nullable() }).partial().shape,
-);
+export const sessionBody = sessionFacts.extend(sessionExtras.partial().shape).extend({
+  track: trackText.nullable().optional(),
+  /** False for an edit made without tapping Share: it cannot undo an unshare made elsewhere. */
+  sharesNow: z.boolean().optional(),
+});
 export type SessionBody = z.infer<typeof sessionBody>;
 
 const storedSession = sessionFacts.extend(sessionExtras.shape).extend({

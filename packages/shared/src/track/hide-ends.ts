@@ -6,6 +6,8 @@ import type { Fix, Place, Track } from "./types";
 const RADIUS_M = 300;
 /** Never so small that the centre points at the door. */
 const OFFSET_M = { min: 30, max: 90 };
+/** Offsets are unrelated at places this far apart: a few kilometres. */
+const FIELD_CELL_DEGREES = 0.05;
 /** Lines keep this far from a centre. Less the offset, that leaves 200 m and room for rounding. */
 const CLEARANCE_M = 295;
 const { PI, acos, atan2, sqrt } = Math;
@@ -16,8 +18,9 @@ const TURN = 2 * PI;
  * split so that no line between any two points of one, as a preview might draw, comes that near.
  */
 export function hideEnds(track: Track, installSecret: string, alsoHide: Place[] = []): Track {
-  const offset = offsetOf(installSecret);
-  const circles = [...endsOf(track), ...alsoHide].map((place) => new Circle(place, offset));
+  const circles = [...endsOf(track), ...alsoHide].map(
+    (place) => new Circle(place, offsetAt(place, installSecret)),
+  );
   const shown: Track = [];
   let fix: Fix;
   const holds = (circle: Circle) => circle.holds(fix);
@@ -54,11 +57,28 @@ interface Offset {
   north: number;
 }
 
-function offsetOf(installSecret: string): Offset {
-  const digest = new DataView(sha256(utf8ToBytes(`hidden ends:${installSecret}`)).buffer);
-  const angle = (digest.getUint32(0) / 2 ** 32) * TURN;
-  const inner = OFFSET_M.min ** 2;
-  const metres = sqrt(inner + (digest.getUint32(4) / 2 ** 32) * (OFFSET_M.max ** 2 - inner));
+/** A number from 0 to 1 that only the secret foretells, and that changes slowly across the map. */
+function secretField({ lat, lon }: Place, secret: string): number {
+  const [x, y] = [lon / FIELD_CELL_DEGREES, lat / FIELD_CELL_DEGREES];
+  let value = 0;
+  for (const column of [Math.floor(x), Math.floor(x) + 1]) {
+    for (const row of [Math.floor(y), Math.floor(y) + 1]) {
+      const digest = new DataView(sha256(utf8ToBytes(`${column}:${row}:${secret}`)).buffer);
+      const weight = (1 - Math.abs(x - column)) * (1 - Math.abs(y - row));
+      value += (weight * digest.getUint32(0)) / 2 ** 32;
+    }
+  }
+  return value;
+}
+
+/**
+ * The same every time at one place, so that many sessions average to the wrong spot. Different at
+ * another, so that a start which a follower knows, such as a car park, tells nothing of the door.
+ */
+function offsetAt(place: Place, installSecret: string): Offset {
+  const angle = secretField(place, `angle:${installSecret}`) * 2 * TURN;
+  const reach = secretField(place, `reach:${installSecret}`);
+  const metres = OFFSET_M.min + reach * (OFFSET_M.max - OFFSET_M.min);
   return { east: metres * Math.cos(angle), north: metres * Math.sin(angle) };
 }
 

@@ -48,7 +48,7 @@ export function SessionFigures({ session, compact }: Props) {
   return (
     <View style={tw.style("flex-row flex-wrap gap-y-3", compact && "gap-x-2")}>
       {figures.map((figure) => (
-        <View key={figure.testID} style={compact ? tw`grow` : tw`min-w-1/2 pr-2`}>
+        <View key={figure.testID} style={compact ? tw`grow` : tw`min-w-1/3 pr-1`}>
           <Figure {...figure} size={compact ? "compact" : "regular"} />
         </View>
       ))}

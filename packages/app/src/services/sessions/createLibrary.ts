@@ -72,6 +72,7 @@ export function createLibrary(deps: Dependencies) {
       ...measuredFields(original, review),
       visibility: "private",
       mapShared: false,
+      sharesNow: false,
       editedAt: NEVER_EDITED,
       syncState: "local",
     };
@@ -122,7 +123,10 @@ export function createLibrary(deps: Dependencies) {
       const review = await reviewer.review(original, { ...choices, showEnds: true });
       const { visibility = "private" } = choices;
       const row = newRow(id, credentials.userId(), choices, original, review);
-      await store.create(edited({ ...row, visibility, mapShared: true }), original);
+      await store.create(
+        edited({ ...row, visibility, mapShared: true, sharesNow: true }),
+        original,
+      );
       const saved = store.get(id);
       if (saved?.syncState === "pending") await sync.queueUpload(saved);
     },
@@ -136,6 +140,7 @@ export function createLibrary(deps: Dependencies) {
             ...next,
             ownerId: next.ownerId ?? credentials.userId(),
             mapShared: next.original !== null,
+            sharesNow: true,
           };
         }
         const original = ("trim" in edit || "sport" in edit) && (await store.readOriginal(id));

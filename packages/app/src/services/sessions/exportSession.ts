@@ -10,8 +10,17 @@ export async function exportSession(
   store: SessionStore,
   reviewer: Reviewer,
 ): Promise<ExportedSession & { trim: Trim | null }> {
-  const { format, preview, trailNames, original, mapShared, showEnds, syncState, ...facts } =
-    session;
+  const {
+    format,
+    preview,
+    trailNames,
+    original,
+    mapShared,
+    sharesNow,
+    showEnds,
+    syncState,
+    ...facts
+  } = session;
   const recorded = await store.readOriginal(session.id);
   const review = recorded && (await reviewer.review(recorded, { ...session, showEnds: true }));
   const trails = review?.trails ?? [];

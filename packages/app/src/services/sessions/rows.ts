@@ -41,7 +41,15 @@ export function withServerState(
   remote: ServerSession,
 ): LocalSession {
   const { id, ownerId, title, sport, visibility, editedAt, preview } = remote;
-  const decided = { ownerId, title, sport, visibility, editedAt, syncState: "synced" as const };
+  const decided = {
+    ownerId,
+    title,
+    sport,
+    visibility,
+    editedAt,
+    sharesNow: false,
+    syncState: "synced" as const,
+  };
   if (local?.original) {
     const editedElsewhere = Date.parse(editedAt) > Date.parse(local.editedAt);
     return {

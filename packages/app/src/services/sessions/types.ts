@@ -49,6 +49,8 @@ export interface LocalSession extends Choices {
   } | null;
   /** False while it is shared from a phone that lacks the track. */
   mapShared: boolean;
+  /** Share was tapped on this phone, and the server has not heard of it yet. */
+  sharesNow: boolean;
   editedAt: string;
   syncState: "local" | "pending" | "synced";
 }

@@ -8,19 +8,10 @@ import type { LocalSession } from "./types";
 /** The one place where a session leaves the phone. A private one says nothing of where it was. */
 export function createSessionSender(store: SessionStore, reviewer: Reviewer): Senders["session"] {
   async function bodyOf(session: LocalSession): Promise<SessionBody> {
-    const { id, sport, title, startedAt, movingSec, distanceM, elapsedSec, visibility, editedAt } =
-      session;
-    const facts = {
-      id,
-      sport,
-      title,
-      startedAt,
-      movingSec,
-      distanceM,
-      elapsedSec,
-      visibility,
-      editedAt,
-    };
+    const { id, sport, title, startedAt, movingSec, distanceM, elapsedSec } = session;
+    const { visibility, editedAt, sharesNow } = session;
+    const totals = { startedAt, movingSec, distanceM, elapsedSec };
+    const facts = { id, sport, title, ...totals, visibility, editedAt, sharesNow };
     const original =
       visibility === "followers" && session.mapShared && (await store.readOriginal(id));
     if (!original) return facts;
