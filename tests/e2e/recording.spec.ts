@@ -5,7 +5,7 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
-const liveBar = (page) => page.getByTestId("live-bar").filter({ visible: true });
+const liveBar = (page) => page.getByRole("button", { name: /Open the (recording|summary)$/ });
 const figure = (page, name) => page.getByTestId(`live-${name}`);
 
 async function startRecording(page) {
@@ -100,7 +100,7 @@ test("a pause counts nothing, and other tabs and no network change nothing", asy
   await expect(liveBar(page)).toContainText(/Recording.*1\.50 km/);
   await page.getByRole("button", { name: /^Offline/ }).click();
   await expect(page).toHaveURL("/unsent");
-  await liveBar(page).last().click();
+  await liveBar(page).click();
   await expect(figure(page, "distance")).toBeVisible();
   await expect(figure(page, "distance")).toHaveText("1.50");
   await expect(liveBar(page)).toHaveCount(0);

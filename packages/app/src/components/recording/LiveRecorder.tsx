@@ -1,3 +1,5 @@
+import { modeOfSport } from "@ski/shared";
+import { useDeferredValue } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button, Notice, Screen } from "@/components/ui";
 import { pauseRecording, resumeRecording, stopRecording } from "@/services/recording/actions";
@@ -43,14 +45,16 @@ function Controls({ isPaused }: { isPaused: boolean }) {
 
 export function LiveRecorder({ recording }: { recording: Recording }) {
   const { tw } = useTheme();
-  const { isInterrupted, status } = recording;
+  const { isInterrupted, status, sport } = recording;
+  // The timer is on screen before the map starts to load.
+  const hasMap = useDeferredValue(true, false);
   return (
     <Screen
       scroll={false}
       footer={isInterrupted ? <InterruptedActions /> : <Controls isPaused={status === "paused"} />}
     >
       <View style={tw`min-h-24 flex-1 border-b border-line`}>
-        <LiveMap mode={recording.sport === "rollerski" ? "rollerski" : "ski"} />
+        {hasMap && <LiveMap mode={modeOfSport(sport)} />}
         <StatusPills recording={recording} />
       </View>
       <ScrollView
