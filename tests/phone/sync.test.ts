@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from "bun:test";
 import { query, startServer } from "./support/server";
-import { runSync } from "./support/syncRun";
+import { describeSession, GONE, runSync } from "./support/syncRun";
 
 const RUNS = 1000;
 const RUNS_PER_TEST = 100;
@@ -45,7 +45,7 @@ async function takeFromServer() {
   return byKey;
 }
 
-function checkAgreement({ meant, phones, describeSession, GONE }, onServer) {
+function checkAgreement({ meant, phones }, onServer) {
   const [main, second] = phones.map(({ app }) => app);
   const onlyOnPhones = new Map();
   for (const { outbox, store } of [main, second]) {

@@ -10,6 +10,12 @@ export const PASSWORD = "a long test password";
 
 export const query = async (text: string) => (await db.execute(sql.raw(text))).rows;
 
+/** 900 m in three minutes: long enough to share with its ends hidden. */
+export function outing(startedAt) {
+  const fix = (_, i) => ({ t: startedAt + i * 10_000, lat: 61 + i * 45e-5, lon: 14.5, acc: 5 });
+  return { track: [Array.from({ length: 19 }, fix)], startedAt, elapsedSec: 180 };
+}
+
 export function startServer(now = () => Date.now()) {
   const app = createApp({ db, clock: () => new Date(now()), requestsPerMinute: Infinity });
   const transport = async (url, init) => app.request(url, init, { peerAddress: "192.0.2.1" });

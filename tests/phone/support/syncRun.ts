@@ -5,23 +5,18 @@ import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { createDisk } from "./disk";
 import { createNetwork, settle } from "./network";
 import { launchPhone } from "./phone";
-import { query } from "./server";
+import { outing, query } from "./server";
 
 const STEPS = 16;
-const GONE = "gone";
+export const GONE = "gone";
 
 const FATES = [
   ...["delivered", "delivered", "delivered", "slowReply", "slowReply", "lostReply", "lostReply"],
   ...["dropped", "overtaken", "overloaded", "portal", "portalRefusal"],
 ];
 
-/** 900 m in three minutes: long enough to share with its ends hidden. */
-function outing(startedAt) {
-  const fix = (_, i) => ({ t: startedAt + i * 10_000, lat: 61 + i * 45e-5, lon: 14.5, acc: 5 });
-  return { track: [Array.from({ length: 19 }, fix)], startedAt, elapsedSec: 180 };
-}
-
-const describeSession = ({ ownerId, title, visibility }) => `${ownerId} ${title} ${visibility}`;
+export const describeSession = ({ ownerId, title, visibility }) =>
+  `${ownerId} ${title} ${visibility}`;
 
 /** `cast` is two skiers, and a friend whom both follow, with two shared sessions. */
 export async function runSync(seed, { server, clock, skiers, friend, friendSessions }, note) {
@@ -255,5 +250,5 @@ export async function runSync(seed, { server, clock, skiers, friend, friendSessi
 
   for (const [id, how] of deleted)
     meant.set(id, new Set(how === "surely" ? [GONE] : [...meant.get(id), GONE]));
-  return { meant, phones, describeSession, GONE };
+  return { meant, phones };
 }

@@ -8,7 +8,7 @@ const exportFolder = () => new Directory(Paths.cache, "exports");
 export async function shareFile({ name, mimeType, text }: FileToShare): Promise<void> {
   const file = new File(exportFolder(), name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(text);
+  for (const piece of typeof text === "string" ? [text] : text) file.write(piece, { append: true });
   await shareAsync(file.uri, { mimeType });
 }
 

@@ -3,7 +3,8 @@ import type { FileToShare } from "./types";
 /** A browser's share sheet is its download. */
 export async function shareFile({ name, mimeType, text }: FileToShare): Promise<void> {
   const link = document.createElement("a");
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  const pieces = typeof text === "string" ? [text] : [...text];
+  link.href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);

@@ -33,7 +33,8 @@ export interface SecretStore {
 export interface FileToShare {
   name: string;
   mimeType: string;
-  text: string;
+  /** In pieces if it is too large to pass to the native side at once. */
+  text: string | Iterable<string>;
 }
 
 export interface LocationAccess {

@@ -49,6 +49,7 @@ export const account = translated({
     recoveryCodeMissing: "Enter your recovery code.",
     wrongRecoveryCode: "That username and recovery code do not match.",
 
+    waitForCode: "Wait a moment. Your recovery code is on its way.",
     codeHeading: "Save your recovery code",
     codeBody:
       "It is the only way back in if you forget your password. Write it down, or keep it in a password manager.",
@@ -135,6 +136,7 @@ export const account = translated({
     recoveryCodeMissing: "Ange din återställningskod.",
     wrongRecoveryCode: "Användarnamnet och återställningskoden stämmer inte.",
 
+    waitForCode: "Vänta lite. Din återställningskod är på väg.",
     codeHeading: "Spara din återställningskod",
     codeBody:
       "Den är enda vägen in om du glömmer lösenordet. Skriv ner den eller spara den i en lösenordshanterare.",

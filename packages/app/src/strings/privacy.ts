@@ -41,7 +41,7 @@ export const privacy = translated({
 
     whatLeaves: "What leaves this phone",
     statements: {
-      position: "Your position and your private tracks never do.",
+      position: "Your position and private tracks stay here.",
       private: "Signed in, a private session syncs its title, sport, time and totals.",
       shared:
         "Sharing uploads the track, without its start and finish unless you show them. Only followers you have confirmed see the map.",
@@ -93,7 +93,7 @@ export const privacy = translated({
 
     whatLeaves: "Det här lämnar telefonen",
     statements: {
-      position: "Din position och dina privata GPS-spår gör det aldrig.",
+      position: "Din position och dina privata GPS-spår stannar här.",
       private: "När du är inloggad synkas ett privat pass med titel, sport, tid och summor.",
       shared:
         "När du delar laddas GPS-spåret upp, utan start och mål om du inte väljer att visa dem. Bara följare som du har bekräftat ser kartan.",

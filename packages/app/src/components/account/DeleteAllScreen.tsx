@@ -16,11 +16,12 @@ import { useExport } from "./useExport";
 import { WhatGoes } from "./WhatGoes";
 
 /** Why the account cannot be deleted just now. */
-function useObstacle(): "deleteExpired" | "deleteOffline" | null {
+function useObstacle(): "deleteExpired" | "deleteOffline" | "deleteUnconfirmed" | null {
   const { user, expired, deletionAsked } = useStore(credentials.state);
   const isOnline = useConnection((state) => state.isOnline);
   if (expired) return deletionAsked ? null : "deleteExpired";
-  return user && !isOnline ? "deleteOffline" : null;
+  if (!user || isOnline) return null;
+  return deletionAsked ? "deleteUnconfirmed" : "deleteOffline";
 }
 
 function explainFailure(error: Error): string {
@@ -64,14 +65,6 @@ export function DeleteAllScreen() {
       }
     >
       <WhatGoes />
-      <Button
-        variant="secondary"
-        icon="download-outline"
-        label={privacy.exportFirst}
-        busy={isExporting}
-        disabled={deletion.isPending}
-        onPress={startExport}
-      />
       <TextField
         label={privacy.typeToConfirm(privacy.confirmWord)}
         value={typed}
@@ -79,6 +72,14 @@ export function DeleteAllScreen() {
         {...VERBATIM}
         autoCapitalize="characters"
         autoComplete="off"
+      />
+      <Button
+        variant="ghost"
+        icon="download-outline"
+        label={privacy.exportFirst}
+        busy={isExporting}
+        disabled={deletion.isPending}
+        onPress={startExport}
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { Account } from "@ski/shared";
 import { useState } from "react";
 import { View } from "react-native";
 import { SendState } from "@/components/outbox/SendState";
+import { Avatar } from "@/components/people/Avatar";
 import { Card, IconButton, Pill, Text } from "@/components/ui";
 import { useUnsent } from "@/stores/unsent";
 import * as strings from "@/strings";
@@ -15,14 +16,15 @@ export function ProfileCard({ user }: { user: Account }) {
   const [renaming] = useUnsent("displayName");
   const name = renaming && !renaming.refusal ? renaming.write.displayName : user.displayName;
   return (
-    <Card style={tw`p-4 pr-2`}>
+    <Card style={tw`py-4`}>
       <View style={tw`flex-row items-center gap-3`}>
+        <Avatar person={{ ...user, displayName: name }} />
         <View style={tw`flex-1 gap-1`}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="heading">
             {name}
           </Text>
           <View style={tw`flex-row flex-wrap items-center gap-2`}>
-            <Text color="muted" style={tw`shrink`}>{`@${user.username}`}</Text>
+            <Text variant="meta" color="muted" style={tw`shrink`}>{`@${user.username}`}</Text>
             <Pill
               label={account.roles[user.role]}
               tone={user.role === "groomer" ? "good" : "neutral"}

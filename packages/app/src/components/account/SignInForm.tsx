@@ -32,14 +32,14 @@ export function SignInForm({ username, goTo, onEntered }: StepProps) {
       below={
         <>
           <Button
-            variant="secondary"
-            label={account.toSignUp}
-            onPress={() => goTo("signUp", form.getValues("username"))}
-          />
-          <Button
             variant="ghost"
             label={account.toRecover}
             onPress={() => goTo("recover", form.getValues("username"))}
+          />
+          <Button
+            variant="secondary"
+            label={account.toSignUp}
+            onPress={() => goTo("signUp", form.getValues("username"))}
           />
           <SampleAccounts
             onChoose={(sample) => {

@@ -1,8 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { signUpBody } from "@ski/shared";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useForm } from "react-hook-form";
 import { Button, FormField } from "@/components/ui";
 import { access } from "@/services/account";
+import { showProblem } from "@/stores/toast";
 import * as strings from "@/strings";
 import { PasswordField, THEN_NEXT, UsernameField } from "./fields";
 import { FormCard } from "./FormCard";
@@ -18,6 +20,8 @@ export function SignUpForm({ username, goTo, onEntered }: StepProps) {
   const sending = useSubmit(form, (body) => access.signUp(body).then(onEntered), {
     username_taken: { field: "username" },
   });
+  // The reply holds a recovery code, which can be shown only here.
+  usePreventRemove(sending.busy, () => showProblem(account.waitForCode));
 
   return (
     <FormCard

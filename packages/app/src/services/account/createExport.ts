@@ -43,6 +43,15 @@ function mergeSessions(onServer: ExportedSession[], onPhone: ExportedSession[]) 
   return [...merged.values()].sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
 }
 
+/** The document as JSON, a session at a time: a season's tracks are too much for one string. */
+export function* exportText({ sessions, ...rest }: DataExport): Iterable<string> {
+  yield `${JSON.stringify(rest).slice(0, -1)},"sessions":[`;
+  for (const [index, session] of sessions.entries()) {
+    yield `${index > 0 ? "," : ""}\n${JSON.stringify(session)}`;
+  }
+  yield "\n]}\n";
+}
+
 /** Gathers everything of the current user's, from the server and the phone, into one document. */
 export function createExport({ credentials, outbox, readPhone, isOnline, now }: Dependencies) {
   async function askServer(user: Account): Promise<ServerExport | null> {

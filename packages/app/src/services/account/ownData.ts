@@ -14,7 +14,7 @@ import { library } from "../sessions";
 import { sessionStore } from "../sessions/storage";
 import { catchUp, loadFromPhone } from "../startup";
 import { createDeletion } from "./createDeletion";
-import { createExport, type DataExport, type ExportedRecording } from "./createExport";
+import { createExport, exportText, type DataExport, type ExportedRecording } from "./createExport";
 
 const isOnline = () => useConnection.getState().isOnline;
 
@@ -44,7 +44,7 @@ export async function shareExport(data: DataExport): Promise<void> {
   await shareFile({
     name: `ski-trail-${data.exportedAt.slice(0, 10)}${data.partial ? "-partial" : ""}.json`,
     mimeType: "application/json",
-    text: JSON.stringify(data),
+    text: exportText(data),
   });
 }
 
