@@ -7,7 +7,13 @@ const { outputs } = await build({
   format: "iife",
   minify: true,
 });
-const script = (await outputs[0]!.text()).replaceAll("</script", "<\\/script");
+const script = (await outputs[0]!.text())
+  .replaceAll("</script", "<\\/script")
+  // One character beyond ASCII makes Hermes store the whole page at two bytes a character.
+  .replace(
+    /[\u0080-\uffff]/g,
+    (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, "0")}`,
+  );
 
 const style = `html,body,#map{margin:0;width:100%;height:100%;overflow:hidden}
 #map{touch-action:none;user-select:none;-webkit-user-select:none;-webkit-touch-callout:none;-webkit-tap-highlight-color:transparent}`;

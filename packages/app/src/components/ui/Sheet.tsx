@@ -1,11 +1,15 @@
 import type { ReactNode } from "react";
 import { Modal, Pressable, ScrollView, View } from "react-native";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import * as strings from "@/strings";
 import { useTheme } from "@/theme";
 import { IconButton } from "./IconButton";
 import { KeyboardSafe } from "./KeyboardSafe";
 import { Text } from "./Text";
+
+const SWIPE_STARTS_AT = 16;
+const SWIPE_CLOSES_AT = 64;
 
 interface Props {
   title: string;
@@ -19,6 +23,10 @@ interface Props {
 export function Sheet({ title, onClose, footer, children }: Props) {
   const { tw } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const swipeDown = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(SWIPE_STARTS_AT)
+    .onEnd(({ translationY }) => translationY > SWIPE_CLOSES_AT && onClose());
   return (
     <Modal
       transparent
@@ -28,7 +36,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={tw`flex-1 bg-scrim`}>
+      <GestureHandlerRootView style={tw`flex-1 bg-scrim`}>
         <KeyboardSafe>
           <Pressable
             accessible={false}
@@ -42,19 +50,21 @@ export function Sheet({ title, onClose, footer, children }: Props) {
               { paddingBottom: bottom + 16 },
             ]}
           >
-            <View style={tw`flex-row items-center gap-2 py-2 pl-4 pr-2`}>
-              <Text role="heading" variant="heading" style={tw`flex-1`}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={strings.common.close} onPress={onClose} />
-            </View>
+            <GestureDetector gesture={swipeDown}>
+              <View collapsable={false} style={tw`flex-row items-center gap-2 py-2 pl-4 pr-2`}>
+                <Text role="heading" variant="heading" style={tw`flex-1`}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={strings.common.close} onPress={onClose} />
+              </View>
+            </GestureDetector>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-4 px-4`}>
               {children}
             </ScrollView>
             {footer ? <View style={tw`gap-2 px-4 pt-4`}>{footer}</View> : null}
           </View>
         </KeyboardSafe>
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
