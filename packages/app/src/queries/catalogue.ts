@@ -47,10 +47,11 @@ export function useCatalogueStatus(kind: Mode) {
  */
 export function useFacility(id: string, kind: Mode = "ski") {
   const status = useCatalogueStatus(kind);
-  const { data, isFetching } = useCatalogue(`facility/${kind}/${id}`, () =>
-    catalogue.facility(id, kind),
-  );
-  return { ...status, data: data ?? (status.isComplete && !isFetching ? null : undefined) };
+  const read = async () => ({
+    found: (await catalogue.facility(id, kind)) ?? (status.isComplete ? null : undefined),
+  });
+  const { data } = useCatalogue(`facility/${kind}/${id}`, read, status.isComplete);
+  return { ...status, data: data?.found };
 }
 
 /** From the phone's copy. The server is asked only for a trail that the copy lacks. */
@@ -69,10 +70,9 @@ export function useTrail(id: string) {
 /** The facilities that have trails of a kind; undefined until the phone has every county. */
 export function useFacilitiesWith(kind: Mode): Set<string> | undefined {
   const { isComplete } = useCatalogueStatus(kind);
-  const { data, isFetching } = useCatalogue(`facility-ids/${kind}`, async () => {
-    return new Set((await catalogue.listing(kind)).facilities.map(({ id }) => id));
-  });
-  return isComplete && !isFetching ? data : undefined;
+  const read = async () =>
+    isComplete ? new Set((await catalogue.listing(kind)).facilities.map(({ id }) => id)) : null;
+  return useCatalogue(`facility-ids/${kind}`, read, isComplete).data ?? undefined;
 }
 
 /**

@@ -128,6 +128,17 @@ test("a file cut off at any byte is never shown, and is fetched again", async ()
   }
 });
 
+test("a county that can never be read is not downloaded over and over", async () => {
+  const world = createWorld([at("d", 61, "Dalarna")]);
+  const catalogue = await synced(world);
+  jest.spyOn(files, "readText").mockRejectedValue(new Error("Out of memory"));
+  for (let round = 0; round < 5; round++) {
+    expect(await idsIn(catalogue)).toEqual([]);
+    await catalogue.sync();
+  }
+  expect(world.asked).toEqual(["counties", "ski Dalarna", "ski Dalarna"]);
+});
+
 test("starting reads no county, and a place reads only its own", async () => {
   const world = threeCounties();
   await synced(world);

@@ -1,9 +1,12 @@
+import { SWEDEN_BOUNDS } from "@ski/shared/basemap";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { Platform } from "react-native";
 import { api } from "@/services/api";
 import { outbox } from "@/services/outbox";
+import { loadFromPhone } from "@/services/startup";
 import { useConnection } from "@/stores/connection";
+import { chooseFacility } from "@/stores/trailMap";
 import { gps, location, resetGps } from "../support/location";
 import { renderApp } from "../support/renderApp";
 import { wipePhone } from "./standIns";
@@ -15,7 +18,7 @@ jest.mock("expo-linking", () => ({
 
 const webView = () => screen.getByTestId("web-view").props;
 const pageSays = (message) =>
-  act(() => webView().onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
+  act(() => void webView().onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
 const sent = (type) =>
   webView()
     .posted.map((text) => JSON.parse(text))
@@ -84,6 +87,18 @@ test("unsent grooming colours the map and shows on the trail", async () => {
   await act(() => outbox.remove(outbox.state.getState().items[0]));
   expect(screen.queryByText("Groomed just now – skate")).toBeNull();
   act(() => useConnection.setState({ isOnline: true }));
+});
+
+test("after the phone is wiped, the map leaves the place and the facility it showed", async () => {
+  const { stadium } = await openMapAtStadium();
+  act(() => chooseFacility(stadium));
+  await screen.findByText("Sample ridge loop");
+  await wipePhone();
+  await act(loadFromPhone);
+  expect(screen.queryByText("Sample ski stadium")).toBeNull();
+  expect(sent("scene").findLast(({ changes }) => changes.view).changes.view.bounds).toEqual(
+    SWEDEN_BOUNDS,
+  );
 });
 
 test("a lit track says that it may not be skied, and that its line is not known", async () => {

@@ -1,4 +1,4 @@
-import { Notice } from "@/components/ui";
+import { Pill } from "@/components/ui";
 import { useNow } from "@/stores/clock";
 import * as strings from "@/strings";
 import { formatAge } from "@/strings/format";
@@ -8,5 +8,5 @@ export function SavedAge({ savedAt }: { savedAt: number | null }) {
   const now = useNow();
   if (savedAt === null) return null;
   const text = strings.trails.savedAge(formatAge(savedAt, now));
-  return <Notice icon="cloud-offline-outline" text={text} />;
+  return <Pill icon="cloud-offline-outline" label={text} />;
 }

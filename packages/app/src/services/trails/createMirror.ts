@@ -54,6 +54,7 @@ export const hasAll = ({ counties, checkedAt, held }: Index, kind: Mode): boolea
 
 export function createMirror({ api, files, keyValue, wantedKinds, now }: MirrorDependencies) {
   const state = createStore<MirrorState>(() => ({ ...EMPTY, isSyncing: false, failure: null }));
+  const discarded = new Set<string>();
   let preferred: string | undefined;
   let syncing: Promise<void> | null = null;
   /** Counts loads, so that a download begun before a wipe writes nothing after it. */
@@ -146,8 +147,11 @@ export function createMirror({ api, files, keyValue, wantedKinds, now }: MirrorD
       void sync();
     },
 
-    /** Forgets a file that cannot be read, so that the next sync fetches it again. */
-    discard: (part: Part) =>
-      save({ held: state.getState().held.filter((other) => other !== part) }),
+    /** Forgets an unreadable file so that it is fetched again: once, lest it download for ever. */
+    async discard(part: Part) {
+      if (discarded.has(pathOf(part))) return;
+      discarded.add(pathOf(part));
+      await save({ held: state.getState().held.filter((other) => other !== part) });
+    },
   };
 }

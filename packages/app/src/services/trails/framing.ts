@@ -32,5 +32,5 @@ export function viewOf([lon, lat]: Position, trails: ListedTrail[] = []): MapVie
     [west, south],
     [east, north],
   ]);
-  return { bounds: boundsOf(corners), padding: 40 };
+  return { bounds: boundsOf(corners), padding: 28 };
 }

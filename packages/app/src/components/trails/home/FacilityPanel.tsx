@@ -29,6 +29,7 @@ export function FacilityPanel({ facility, mode, moveMap }: Props) {
 
   return (
     <MapPanel
+      maxHeight="42%"
       title={facility.name}
       detail={`${facility.town} · ${facility.county}`}
       action={

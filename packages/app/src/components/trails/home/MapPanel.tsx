@@ -8,14 +8,20 @@ interface Props {
   detail?: string;
   /** The way out, beside the title. */
   action: ReactNode;
+  /** The share of the screen that it may take before it scrolls. */
+  maxHeight: `${number}%`;
   children: ReactNode;
 }
 
 /** A card under the map. It takes room from the map rather than covering it. */
-export function MapPanel({ title, detail, action, children }: Props) {
+export function MapPanel({ title, detail, action, maxHeight, children }: Props) {
   const { tw } = useTheme();
   return (
-    <View role="region" aria-label={title} style={tw`max-h-[55%] border-t border-line bg-surface`}>
+    <View
+      role="region"
+      aria-label={title}
+      style={[tw`border-t border-line bg-surface`, { maxHeight }]}
+    >
       <ScrollView contentContainerStyle={tw`w-full max-w-2xl gap-2 self-center px-4 pb-3 pt-2`}>
         <View style={tw`-mr-2 flex-row items-start gap-2`}>
           <View style={tw`min-h-12 flex-1 justify-center`}>

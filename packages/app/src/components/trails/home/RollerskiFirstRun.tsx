@@ -86,6 +86,7 @@ export function RollerskiFirstRun({ moveMap }: Props) {
 
   return (
     <MapPanel
+      maxHeight="58%"
       title={strings.trails.nearestRoute}
       action={<Button variant="ghost" label={strings.trails.skip} onPress={finish} />}
     >

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { View } from "react-native";
-import { ListRow } from "@/components/ui";
+import { Icon, ListRow } from "@/components/ui";
 import { useLatestGrooming } from "@/queries/latestGrooming";
 import { trailTitle, type ListedTrail } from "@/services/trails";
 import { toneOf } from "@/services/trails/grooming";
@@ -35,7 +35,13 @@ export function TrailRows({ trails, withPlace, onOpen }: Props) {
           key={trail.id}
           title={withPlace ? trailTitle(trail) : trail.name}
           detail={factsOf(trail).filter(Boolean).join(" · ")}
-          trailing={<LineSwatch tone={toneOf(trail.kind, byTrail[trail.id], now)} />}
+          trailing={
+            trail.hasLine ? (
+              <LineSwatch tone={toneOf(trail.kind, byTrail[trail.id], now)} />
+            ) : (
+              <Icon name="chevron-forward" color="muted" />
+            )
+          }
           onPress={() => {
             onOpen?.();
             openTrail(trail.id);
