@@ -4,6 +4,7 @@ import { mapDrawn, pressMapAt } from "./support/map";
 import {
   button,
   goToFacility,
+  pressMarkAt,
   searchField,
   searchFor,
   TEST_COUNTY,
@@ -81,7 +82,7 @@ test("far out, a tap on a facility's pin opens its card", async ({ page, api }) 
     camera,
   );
   await page.goto("/");
-  await pressMapAt(page, location.coordinates);
+  await pressMarkAt(page, location.coordinates);
   await expect(page.getByRole("region", { name: "Sample ski stadium" })).toBeVisible();
 });
 
@@ -96,17 +97,18 @@ test("a shared corridor offers a choice of trails, and parking offers directions
   await page.goto("/");
   await goToFacility(page, "Sample ski stadium");
 
-  await pressMapAt(page, parking);
-  await page.getByRole("dialog", { name: "Sample car park" }).getByText("Directions").click();
-  expect(await page.evaluate(() => window.opened)).toContain(`${parking[1]},${parking[0]}`);
-  await expect(page.getByRole("dialog")).toHaveCount(0);
-
-  await pressMapAt(page, geometry.coordinates[Math.floor(geometry.coordinates.length / 5)]);
+  await pressMarkAt(page, geometry.coordinates[Math.floor(geometry.coordinates.length / 5)]);
   const chooser = page.getByRole("dialog", { name: "Choose a trail" });
   await expect(chooser.getByRole("button", { name: /Sample ski stadium, Orsa/ })).toHaveCount(3);
   await chooser.getByText("Sample ridge loop").click();
   await expect(page).toHaveURL(/trail\/sample-ridge$/);
   await expect(shown(page, "Medium")).toBeVisible();
+
+  await button(page, "Back").click();
+  await pressMapAt(page, parking);
+  await page.getByRole("dialog", { name: "Sample car park" }).getByText("Directions").click();
+  expect(await page.evaluate(() => window.opened)).toContain(`${parking[1]},${parking[0]}`);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
 });
 
 test("offline, search and trails come from the phone and say how old they are", async ({

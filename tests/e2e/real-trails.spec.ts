@@ -4,8 +4,14 @@ import { distanceToLines, placesAlong } from "../../packages/shared/test/brute-f
 import { hasReferenceData, referencePath } from "../reference-data";
 import { expect, shown, test } from "./support/fixtures";
 import { installGps } from "./support/gps";
-import { pressMapAt } from "./support/map";
-import { button, goToFacility, loadCatalogue, TEST_COUNTY, trailsCopied } from "./support/trails";
+import {
+  button,
+  goToFacility,
+  loadCatalogue,
+  pressMarkAt,
+  TEST_COUNTY,
+  trailsCopied,
+} from "./support/trails";
 
 test.skip(!hasReferenceData, "needs Gävle's trails");
 
@@ -46,7 +52,7 @@ test("tapping a line opens its detail", async ({ page }) => {
 
   await page.goto("/");
   await goToFacility(page, "Hemlingby friluftsområde");
-  await pressMapAt(page, [loneliest.lon, loneliest.lat]);
+  await pressMarkAt(page, [loneliest.lon, loneliest.lat]);
   await expect(page.getByRole("heading", { name: long.name })).toBeVisible();
   await expect(shown(page, "Hemlingby friluftsområde, Gävle")).toBeVisible();
 });

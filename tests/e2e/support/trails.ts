@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
-import type { Catalogue } from "@ski/shared";
+import type { Catalogue, Position } from "@ski/shared";
 import { execFileSync } from "node:child_process";
+import { GROUND_COLOURS } from "../../../packages/map/src/look";
 import { expect, shown } from "./fixtures";
+import { colourOnMap, pressMapAt } from "./map";
 
 const LOAD_CATALOGUE = `
   import { runCommand } from "./packages/api/src/cli/operator";
@@ -40,4 +42,11 @@ export async function goToFacility(page: Page, name: string) {
 export async function trailsCopied(page: Page) {
   await expect(page.getByRole("radiogroup", { name: "Mode" })).toBeVisible();
   await expect(shown(page, /Downloading trails|not on this phone yet/)).toHaveCount(0);
+}
+
+/** Trails reach the map a moment after it has moved, so this waits for something to be there. */
+export async function pressMarkAt(page: Page, position: Position) {
+  const ground = Object.values(GROUND_COLOURS.light);
+  await expect.poll(async () => ground.includes(await colourOnMap(page, position))).toBe(false);
+  await pressMapAt(page, position);
 }

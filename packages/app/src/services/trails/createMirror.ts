@@ -2,7 +2,7 @@
 // so the requests say nothing of where it is.
 import type { CallApi, County, Mode } from "@ski/shared";
 import { createStore } from "zustand/vanilla";
-import type { FileStore, KeyValueStore } from "@/device/types";
+import type { FileStore, KeyValueStore } from "../../device/types";
 import { writeCountyFile } from "./countyFile";
 
 const INDEX_KEY = "catalogue";

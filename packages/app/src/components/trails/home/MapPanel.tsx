@@ -23,8 +23,8 @@ export function MapPanel({ title, detail, action, maxHeight, children }: Props) 
       style={[tw`border-t border-line bg-surface`, { maxHeight }]}
     >
       <ScrollView contentContainerStyle={tw`w-full max-w-2xl gap-2 self-center px-4 pb-3 pt-2`}>
-        <View style={tw`-mr-2 flex-row items-start gap-2`}>
-          <View style={tw`min-h-12 flex-1 justify-center`}>
+        <View style={tw`-mr-2 flex-row flex-wrap items-start gap-x-2`}>
+          <View style={tw`min-h-12 grow basis-[58%] justify-center`}>
             <Text role="heading" variant="heading">
               {title}
             </Text>
