@@ -30,7 +30,7 @@ function ActivityRow({ event, mayConfirm, now }: RowProps) {
   const open = () =>
     session ? openSession(session.id, text ? "comments" : undefined) : openPerson(actor);
   return (
-    <View testID="activity" style={tw`gap-2`}>
+    <View testID="activity" style={tw`gap-2 border-b border-line pb-3`}>
       <Touchable role="link" onPress={open} style={tw`min-h-12 flex-row gap-3`}>
         <Avatar person={actor} />
         <View style={tw`flex-1 gap-0.5`}>

@@ -1,5 +1,5 @@
 import { commentText, countChars, LIMITS, type SessionCard } from "@ski/shared";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Icon, TextField, Touchable } from "@/components/ui";
 import { sendCommentDraft } from "@/services/feed/actions";
 import { setCommentDraft, useCommentDraft } from "@/stores/commentDrafts";
@@ -37,6 +37,8 @@ export function CommentComposer({ session, myId, onSend }: Props) {
           placeholder={feed.writeComment}
           hideLabel
           multiline
+          // A phone's field grows with its text; a browser's does not.
+          numberOfLines={Platform.select({ web: draft ? 3 : 1 })}
           maxLength={DRAFT_UNITS}
           value={draft}
           onChangeText={(text) => setCommentDraft(place, text)}

@@ -31,7 +31,7 @@ export function SessionOverview({ session, me, onComments }: Props) {
   const isMine = session.ownerId === me.id;
   const isShared = session.visibility === "followers";
   return (
-    <View style={tw`gap-4`}>
+    <View style={tw`gap-4 pb-2`}>
       <View style={tw`gap-2`}>
         <SessionByline session={session} />
         <Text role="heading" variant="title">

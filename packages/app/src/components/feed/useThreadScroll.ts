@@ -29,6 +29,7 @@ export function useThreadScroll(startsAtThread: boolean) {
     },
     listProps: {
       ref: list,
+      onLayout: () => settle(),
       onPointerDown: () => hold(null),
       onTouchStart: () => hold(null),
       onContentSizeChange(_width: number, height: number) {

@@ -11,7 +11,7 @@ import { Spinner } from "./Spinner";
 
 type PagedQuery = UseInfiniteQueryResult<unknown>;
 
-type ScrollEvents = "onContentSizeChange" | "onPointerDown" | "onTouchStart";
+type ScrollEvents = "onLayout" | "onContentSizeChange" | "onPointerDown" | "onTouchStart";
 
 interface Props<Item> extends Pick<FlatListProps<Item>, ScrollEvents> {
   query: PagedQuery;
