@@ -43,7 +43,7 @@ test("unfollowing hides their sessions at once, even offline, and then erases th
 }) => {
   await openAs(page, anna, "/feed");
   await shown(page, "Evening laps").click();
-  await expect.poll(() => offlineCopy(page)).toContain('"splits"');
+  await expect.poll(() => offlineCopy(page)).toContain('"splits":[{');
   await page.getByRole("link", { name: "Björn Test" }).click();
   await expect(visible(page, "feed-card")).toHaveCount(1);
   await context.setOffline(true);

@@ -1,3 +1,4 @@
+import { fillSignIn } from "./support/account";
 import { expect, openAs, shown } from "./support/fixtures";
 import { mapDrawn } from "./support/map";
 import {
@@ -171,9 +172,7 @@ test("a shared link asks a guest to sign in, then opens the session", async ({
   await phone.goto(await page.evaluate(() => navigator.clipboard.readText()));
   await expect(shown(phone, "Sign in to see this session")).toBeVisible();
   await button(phone, "Sign in").click();
-  await phone.getByLabel("Username", { exact: true }).fill(anna.username);
-  await phone.getByLabel("Password", { exact: true }).fill(anna.password);
-  await button(phone, "Sign in").click();
+  await fillSignIn(phone, anna);
   await expect(phone.getByRole("heading", { name: "Evening laps" })).toBeVisible();
 });
 

@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
 import { follow, shareSession } from "../../social-data";
+import { button, dialog } from "./account";
 import { test as base } from "./fixtures";
 
+export { button };
 export * from "../../social-data";
 
 export const test = base.extend({
@@ -16,10 +18,8 @@ export const test = base.extend({
 export const visible = (page: Page, testId: string) =>
   page.getByTestId(testId).filter({ visible: true });
 
-export const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
-
 export const answer = (page: Page, name: string) =>
-  page.getByRole("alertdialog").getByRole("button", { name, exact: true }).click();
+  dialog(page).getByRole("button", { name, exact: true }).click();
 
 export const composer = (page: Page) => page.getByRole("textbox", { name: "Write a comment" });
 
@@ -39,10 +39,11 @@ export const offlineCopy = (page: Page): Promise<string> =>
   page.evaluate(async () => {
     const result = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const [{ name }] = await indexedDB.databases();
-    const db = await result(indexedDB.open(name));
-    const [store] = db.objectStoreNames;
-    const parts = await result(db.transaction(store).objectStore(store).getAll());
+    // Opening it before the app has would make it without its tables.
+    if (!(await indexedDB.databases()).some(({ name }) => name === "files")) return "";
+    const db = await result(indexedDB.open("files"));
+    const byPath = db.transaction("chunks").objectStore("chunks").index("path");
+    const chunks = await result(byPath.getAll("cache/queries.json"));
     db.close();
-    return new Blob(parts.flat()).text();
+    return chunks.map(({ content }) => content).join("");
   });

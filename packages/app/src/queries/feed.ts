@@ -22,24 +22,24 @@ const feedQuery = infiniteQueryOptions({
   queryFn: ({ pageParam: cursor }) => api("getFeed", { query: { cursor } }),
   ...BY_CURSOR,
   ...KEPT_AND_REFRESHED,
+  staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 1 ? DEEP_FEED_FRESH_MS : 0),
 });
 
 export function useFeed() {
   const { hidesSessionsOf } = usePeopleOverlay();
-  const query = useInfiniteQuery(feedQuery);
+  const query = useInfiniteQuery({ ...feedQuery, refetchOnMount: "always" });
   return { query, cards: itemsOf(query.data).filter(({ ownerId }) => !hidesSessionsOf(ownerId)) };
 }
 
 /** One request, however many pages were loaded. If it fails, they all stay. */
 export const reloadFeedFromTop = (): Promise<void> =>
-  queryClient.prefetchInfiniteQuery({ ...feedQuery, pages: 1 });
+  queryClient.prefetchInfiniteQuery({ ...feedQuery, pages: 1, staleTime: 0 });
 
-export function refreshFeedOnReturn(now: number): void {
-  const state = queryClient.getQueryState(feedQuery.queryKey);
-  const isDeep = state?.data !== undefined && state.data.pages.length > 1;
-  if (isDeep && now - state.dataUpdatedAt < DEEP_FEED_FRESH_MS) return;
-  void queryClient.refetchQueries({ queryKey: CARD_KEYS.feed }, { cancelRefetch: false });
-}
+export const refreshStaleFeed = (): void =>
+  void queryClient.refetchQueries(
+    { queryKey: CARD_KEYS.feed, stale: true },
+    { cancelRefetch: false },
+  );
 
 export function useSessionsOf(id: string) {
   const query = useInfiniteQuery({

@@ -1,11 +1,10 @@
 import { router, useFocusEffect } from "expo-router";
-import { useCallback } from "react";
 import { View } from "react-native";
 import { FindSkiersButton } from "@/components/people/buttons";
 import { SignedInOnly } from "@/components/people/SignedInOnly";
 import { EmptyState, Icon, PagedList, QueryStatus, Screen, Text, Touchable } from "@/components/ui";
 import { useHasUnreadActivity } from "@/queries/activity";
-import { refreshFeedOnReturn, reloadFeedFromTop, useFeed } from "@/queries/feed";
+import { refreshStaleFeed, reloadFeedFromTop, useFeed } from "@/queries/feed";
 import { useFollowing } from "@/queries/people";
 import * as strings from "@/strings";
 import { useTheme } from "@/theme";
@@ -61,7 +60,7 @@ function EmptyFeed() {
 
 function Feed() {
   const { query, cards } = useFeed();
-  useFocusEffect(useCallback(() => refreshFeedOnReturn(Date.now()), []));
+  useFocusEffect(refreshStaleFeed);
   return (
     <Screen scroll={false}>
       <PagedList

@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { FlatList, RefreshControl, View, type FlatListProps } from "react-native";
 import * as strings from "@/strings";
 import { explainError } from "@/strings/errors";
@@ -82,10 +82,14 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
     void (onRefresh ?? query.refetch)().finally(() => setPulled(false));
   }
 
-  function loadMore() {
-    if (moreLabel || !query.hasNextPage || query.isFetchNextPageError) return;
-    if (!query.isFetching) void query.fetchNextPage();
-  }
+  // The list tells of its end once, perhaps during a refresh, so the wish is kept until it can be met.
+  const [endReachedAt, setEndReachedAt] = useState<number>();
+  const { hasNextPage, fetchStatus, isError, fetchNextPage } = query;
+  const isNextDue =
+    endReachedAt === items.length && hasNextPage && fetchStatus === "idle" && !isError;
+  useEffect(() => {
+    if (isNextDue) void fetchNextPage({ cancelRefetch: false });
+  }, [isNextDue, fetchNextPage]);
 
   const noItems = query.data === undefined ? <QueryStatus query={query} /> : empty;
   return (
@@ -106,7 +110,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
           {footer}
         </View>
       }
-      onEndReached={loadMore}
+      onEndReached={moreLabel ? undefined : () => setEndReachedAt(items.length)}
       onEndReachedThreshold={2}
       refreshControl={
         <RefreshControl
