@@ -139,6 +139,34 @@ test("a late 401 for an old token does not expire the new one", async () => {
   expect(phone.account().expired).toBe(false);
 });
 
+test("killed while switching account, the phone sends nothing with the newcomer's token", async () => {
+  const [{ phone }, other] = [await signedIn(), await server.signUp()];
+  phone.link.isOnline = false;
+  await phone.ski("The first skier's");
+  phone.life.killAfter(1, 0);
+  await Promise.race([phone.credentials.enter(other), phone.life.killed]);
+
+  const restarted = await open(phone.disk);
+  await restarted.outbox.flush();
+  expect(restarted.account().expired).toBe(true);
+  expect(restarted.outbox.unsent()).toHaveLength(1);
+  expect((await other.call("exportAccount")).sessions).toEqual([]);
+});
+
+test("a list fetched just before a deletion does not bring the session back", async () => {
+  const { phone } = await signedIn();
+  const id = await phone.ski("Doomed");
+  await phone.outbox.flush();
+  const held = holdReply(phone, "GET /api/me/sessions");
+  const pulling = phone.library.pull();
+  const release = await held;
+  await phone.library.remove(id);
+  await phone.outbox.flush();
+  await release();
+  await pulling;
+  expect(phone.store.all()).toEqual([]);
+});
+
 test("under an open recording a guest may sign in, but nobody may switch or leave", async () => {
   const [phone, skier, other] = [await open(), await server.signUp(), await server.signUp()];
   const access = createAccess({ ...phone, isRecordingOpen: () => true });
