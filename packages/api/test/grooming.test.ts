@@ -26,6 +26,17 @@ test("a log sets the grooming of the trails that it names", async () => {
   });
 });
 
+test("the list is sent again only when it has changed", async () => {
+  const ask = (etag) => api.app.request("/api/grooming", { headers: { "If-None-Match": etag } });
+  let etag = "none";
+  for (const log of [{ groomedAt: ago(1) }, {}, { technique: "both" }]) {
+    await groom(groomer.call, log);
+    const changed = await ask(etag);
+    etag = changed.headers.get("ETag");
+    expect([changed.status, (await ask(etag)).status]).toEqual([200, 304]);
+  }
+});
+
 test("a late offline log does not overwrite a newer one", async () => {
   await groom(groomer.call, { trailIds: ["red"] });
   await groom(groomer.call, { technique: "classic", groomedAt: ago(3 * HOUR) });

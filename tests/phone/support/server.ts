@@ -2,6 +2,7 @@
 import { createApp, openMemoryDatabase } from "@ski/api";
 import { createApiCaller } from "@ski/shared";
 import { sql } from "drizzle-orm";
+import { loadCatalogue } from "../../../packages/api/src/services/catalogue/load";
 import { issueToken } from "../../../packages/api/src/services/tokens";
 
 const { db } = await openMemoryDatabase();
@@ -23,6 +24,7 @@ export function startServer(now = () => Date.now()) {
 
   return {
     transport,
+    load: (catalogue) => loadCatalogue(db, catalogue),
 
     async signUp() {
       const username = `test-${crypto.randomUUID().slice(0, 8)}`;

@@ -1,12 +1,5 @@
-import {
-  isGroomedAhead,
-  Refusal,
-  type GroomingBody,
-  type GroomingEvent,
-  type ReplyOf,
-} from "@ski/shared";
-import { and, eq, inArray, isNotNull, isNull, lte, not, or } from "drizzle-orm";
-import { preparedQuery } from "../db/database";
+import { isGroomedAhead, Refusal, type GroomingBody, type GroomingEvent } from "@ski/shared";
+import { and, eq, inArray, isNull, lte, or } from "drizzle-orm";
 import { groomingEvents, trails } from "../db/schema";
 import type { Actor, Context } from "./context";
 import { holdsRole } from "./groomer-roles";
@@ -67,21 +60,4 @@ export async function logGrooming(me: Actor, body: GroomingBody): Promise<Groomi
       .where(and(inArray(trails.id, trailIds), isOlder));
     return toGroomingEvent(saved);
   });
-}
-
-const groomedTrails = preparedQuery((db) =>
-  db
-    .select({ trailId: trails.id, at: trails.lastGroomedAt, lastTechnique: trails.lastTechnique })
-    .from(trails)
-    .where(and(isNotNull(trails.lastGroomedAt), not(trails.retired)))
-    .prepare("groomed_trails"),
-);
-
-export async function listGrooming({ db }: Context): Promise<ReplyOf<"listGrooming">> {
-  const rows = await groomedTrails(db).execute();
-  const items = rows.map(({ at, ...row }) => ({
-    ...row,
-    lastGroomedAt: at?.toISOString() ?? null,
-  }));
-  return { items, nextCursor: null };
 }

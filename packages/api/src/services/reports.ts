@@ -18,6 +18,9 @@ import { awaitTurn, takeTurn } from "./report-spacing";
 
 type Reporter = Pick<Visitor, "db" | "now" | "userId">;
 
+/** Loose, since a whole mobile network can share one address. */
+const REPORTS_PER_SENDER = { limit: 600, windowMs: 3600_000 };
+
 const noSuchTrail = () => new Refusal("not_found", "There is no such trail.");
 const idTaken = () => new Refusal("not_allowed", "That id belongs to another report.");
 
@@ -71,6 +74,11 @@ export async function addReport(
   });
   return withIsoTime(row);
 }
+
+export const receiveReport = (visitor: Visitor, body: ReportBody) =>
+  addReport(visitor, body, () =>
+    visitor.throttle.spend(REPORTS_PER_SENDER, visitor.userId ?? visitor.address),
+  );
 
 const listOrder = [clockHour(reports.createdAt), reports.isOfficial, reports.createdAt, reports.id];
 const listKey = z.tuple([z.boolean(), cursorTime, uuid]);

@@ -48,7 +48,7 @@ export function ReportCard({ report, isOwn, delivery, now, onFlag }: Props) {
             {report.isOfficial && (
               <Pill tone="good" icon="shield-checkmark-outline" label={reports.official} />
             )}
-            {delivery === "synced" && <Pill icon="checkmark" label={reports.synced} />}
+            {delivery === "synced" && <Pill icon="cloud-done-outline" label={reports.synced} />}
           </View>
           <Text variant="meta" color="muted">
             {joined([formatAge(report.createdAt, now), report.authorName])}
