@@ -7,9 +7,12 @@ import { useConnection } from "@/stores/connection";
 import { renderApp } from "../support/renderApp";
 import { wipePhone } from "../trails/standIns";
 
-const press = async (name, role = "button") =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+async function press(name, role = "button") {
+  const found = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(found.at(-1)));
+}
+const type = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const setOnline = (isOnline) => act(() => useConnection.setState({ isOnline }));
 const waiting = () => outbox.unsent().map(({ write }) => write.body);
 
@@ -26,10 +29,10 @@ test("a guest's report waits for a signal, carries a key for its trail, and sync
   setOnline(false);
   await press(/^More/);
   expect(screen.getByLabelText("Snow depth (cm)").props.inputMode).toBe("numeric");
-  type("Snow depth (cm)", "301");
+  await type("Snow depth (cm)", "301");
   await press("Save");
   await screen.findByText("Type whole centimetres, from 0 to 300.");
-  type("Snow depth (cm)", "0 cm");
+  await type("Snow depth (cm)", "0 cm");
   await press("Save");
 
   await screen.findByText("Waiting to send");
@@ -48,7 +51,7 @@ test("the system's back asks before it drops a comment, and a failed save keeps 
   await press("Gravel", "radio");
   await press(/^More/);
   expect(screen.queryByLabelText("Snow depth (cm)")).toBeNull();
-  type("Comment", "By the bridge");
+  await type("Comment", "By the bridge");
   const goBack = () => act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
   goBack();
   await press("Keep editing");
