@@ -1,6 +1,7 @@
 import { catalogue } from "@/services/trails";
 import { useUser } from "@/stores/account";
 import { useUnsent } from "@/stores/unsent";
+import * as strings from "@/strings";
 import { useCatalogue } from "./catalogue";
 
 /** The facilities where the user grooms, and those asked for, whether or not the request is sent. */
@@ -13,7 +14,7 @@ export function useGroomerRoles() {
   return { granted, pending, unsent, asked: [...pending, ...unsentIds] };
 }
 
-/** Names facilities from the phone's catalogue. One that it does not hold goes by its id. */
+/** Names facilities from the phone's catalogue. One that it does not hold is just "Facility". */
 export function useFacilityNames(ids: string[]): Record<string, string> {
   const nameOf = async (id: string) => {
     const found =
@@ -21,5 +22,7 @@ export function useFacilityNames(ids: string[]): Record<string, string> {
     return found?.facility.name;
   };
   const { data } = useCatalogue(`facility-names/${ids.join()}`, () => Promise.all(ids.map(nameOf)));
-  return Object.fromEntries(ids.map((id, index) => [id, data?.[index] ?? id]));
+  return Object.fromEntries(
+    ids.map((id, index) => [id, data?.[index] ?? strings.grooming.facility]),
+  );
 }

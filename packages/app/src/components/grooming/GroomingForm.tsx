@@ -8,8 +8,9 @@ import { goBack } from "@/components/shell/navigation";
 import { Button, Chips, Notice, Screen, Section, Text } from "@/components/ui";
 import { logGrooming } from "@/services/grooming";
 import type { FacilityTrails } from "@/services/trails/createCatalogue";
-import { showError, showToast } from "@/stores/toast";
+import { showToast } from "@/stores/toast";
 import * as strings from "@/strings";
+import { explainError } from "@/strings/errors";
 import { TimeStepper } from "./TimeStepper";
 import { TrailChoice } from "./TrailChoice";
 
@@ -19,21 +20,26 @@ const groomingForm = groomingBody
 
 export function GroomingForm({ facility, trails, choice }: FacilityTrails & { choice: ReactNode }) {
   const { grooming, common } = strings;
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(groomingForm),
     defaultValues: { trailIds: trails.map(({ id }) => id), time: null },
   });
   const { field: technique } = useController({ control, name: "technique" });
   const { field: time } = useController({ control, name: "time" });
   const { field: trailIds } = useController({ control, name: "trailIds" });
-  const { errors, isSubmitting } = formState;
+  const { errors, isSubmitting, isSubmitSuccessful } = formState;
+  // Stays busy while the screen slides away, so that a second tap logs nothing.
+  const isBusy = isSubmitting || isSubmitSuccessful;
 
-  const save = handleSubmit((log) =>
-    logGrooming(facility, log).then(() => {
-      showToast(grooming.saved);
-      goBack();
-    }, showError),
-  );
+  const save = handleSubmit(async (log) => {
+    try {
+      await logGrooming(facility, log);
+    } catch (error) {
+      return setError("root", { message: explainError(error) });
+    }
+    showToast(grooming.saved);
+    goBack();
+  });
 
   return (
     <Screen
@@ -42,7 +48,8 @@ export function GroomingForm({ facility, trails, choice }: FacilityTrails & { ch
         <>
           {errors.technique && <Notice tone="warning" text={grooming.techniqueRule} />}
           {errors.trailIds && <Notice tone="warning" text={grooming.trailsRule} />}
-          <Button size="glove" label={common.save} busy={isSubmitting} onPress={save} />
+          {errors.root?.message && <Notice tone="warning" text={errors.root.message} />}
+          <Button size="glove" label={common.save} busy={isBusy} onPress={save} />
         </>
       }
     >

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { Chips, Section } from "@/components/ui";
 import type { ReportedTrail } from "@/services/reports/createOwnReports";
 import * as strings from "@/strings";
-import { CONDITIONS, type Condition } from "./reportForm";
+import { conditionChips, type Condition } from "./reportForm";
 import { ReportSheet } from "./ReportSheet";
 
 interface Props {
@@ -16,13 +16,7 @@ export function ReportChips({ trail, title = strings.reports.reportConditions, o
   const [tapped, setTapped] = useState<Condition | null>(null);
   return (
     <Section title={title}>
-      <Chips
-        label={title}
-        options={CONDITIONS[trail.kind]}
-        labels={strings.reports.conditions}
-        value={null}
-        onChange={setTapped}
-      />
+      <Chips label={title} {...conditionChips(trail.kind)} value={null} onChange={setTapped} />
       {tapped && (
         <ReportSheet
           trail={trail}

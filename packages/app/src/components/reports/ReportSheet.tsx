@@ -9,7 +9,7 @@ import { showToast } from "@/stores/toast";
 import * as strings from "@/strings";
 import { explainError, reasonFor } from "@/strings/errors";
 import { ReportDetails } from "./ReportDetails";
-import { CONDITIONS, reportForm, type Condition } from "./reportForm";
+import { conditionChips, reportForm, type Condition } from "./reportForm";
 
 interface Props {
   trail: ReportedTrail;
@@ -60,8 +60,7 @@ export function ReportSheet({ trail, condition, onClose, onSaved }: Props) {
     >
       <Chips
         label={reports.questions[trail.kind]}
-        options={CONDITIONS[trail.kind]}
-        labels={reports.conditions}
+        {...conditionChips(trail.kind)}
         value={chosen.value}
         onChange={chosen.onChange}
       />

@@ -1,9 +1,13 @@
 import { conditionReport, RATINGS, readSnowDepth, SURFACES, type Mode } from "@ski/shared";
 import { z } from "zod";
+import * as strings from "@/strings";
 
 export type Condition = (typeof RATINGS)[number] | (typeof SURFACES)[number];
 
-export const CONDITIONS: Record<Mode, readonly Condition[]> = { ski: RATINGS, rollerski: SURFACES };
+export function conditionChips(mode: Mode) {
+  const options: readonly Condition[] = mode === "ski" ? RATINGS : SURFACES;
+  return { options, labels: strings.reports.conditions, perRow: Math.ceil(options.length / 2) };
+}
 
 const { snowDepthCm, glide, comment } = conditionReport.shape;
 

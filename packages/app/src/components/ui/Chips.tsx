@@ -10,6 +10,8 @@ interface Props<Value extends string> {
   labels: Record<Value, string>;
   value: Value | null | undefined;
   onChange: (value: Value) => void;
+  /** At most this many on a row, so that the last one is not left alone on the next. */
+  perRow?: number;
 }
 
 /** One choice out of a few. */
@@ -26,6 +28,7 @@ export function Chips<Value extends string>({ options, labels, value, ...props }
           style={tw.style(
             "min-h-12 max-w-full grow items-center justify-center rounded-full border px-4 py-2",
             option === value ? "border-brand bg-brand" : "border-outline bg-surface",
+            props.perRow !== undefined && { minWidth: `${100 / (props.perRow + 1)}%` },
           )}
         >
           <Text variant="strong" color={option === value ? "onBrand" : "ink"}>
