@@ -142,6 +142,7 @@ test("a reload carries on by itself; after an hour the skier is asked", async ({
   expect(await gps.isOn()).toBe(false);
   await button(page, "Save").click();
   await expect(page).toHaveURL("/summary");
+  await expect.poll(() => storedLogs(page)).toContain('"stop"');
 
   await page.goto("/account");
   await expect(liveBar(page)).toContainText("Not saved yet");

@@ -1,6 +1,7 @@
 import { Refusal, Unreachable, type Account, type CallApi, type SignedIn } from "@ski/shared";
 import { createStore } from "zustand/vanilla";
 import type { KeyValueStore, SecretStore } from "@/device/types";
+import { createTurns } from "../turns";
 
 const KEY = "account";
 
@@ -29,17 +30,12 @@ export function createCredentials({ keyValue, tokenStore, callApi }: Dependencie
   const userId = (): string | null => state.getState().user?.id ?? null;
   /** Stored with its user's id, so that it can never be sent for someone else. */
   let held: { userId: string; token: string } | null = null;
-  let lastTurn: Promise<unknown> = Promise.resolve();
   /** How to fail each call that is under way. */
   const underWay = new Set<() => void>();
   let isCutOff = false;
 
   /** Changes take turns, so that a late reply cannot undo a sign-in or a sign-out. */
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => {});
-    return turn;
-  }
+  const inTurn = createTurns();
 
   async function store(change: Partial<AccountState>) {
     const next = { ...state.getState(), ...change };

@@ -9,6 +9,7 @@ import {
 } from "@ski/shared/track";
 import { createStore } from "zustand/vanilla";
 import type { FileStore, Tracker } from "../../device/types";
+import { createTurns } from "../turns";
 import { createGpsWatch, type GpsState } from "./gpsWatch";
 import { createLogWriter, listLogs, readLog, type LogHeader, type LogWriter } from "./logFile";
 import { recoveryOf, type RecordingStatus } from "./recovery";
@@ -46,7 +47,6 @@ export function createRecorder({ files, location, now, newId, isSaved }: Depende
   /** Also set without `recording`, while the task runs with no screen loaded. */
   let log: LogWriter | null = null;
   let isLoaded = false;
-  let turn: Promise<unknown> = Promise.resolve();
 
   const wantsGps = () => !!recording && recording.status !== "stopped" && !recording.isInterrupted;
   const gps = createGpsWatch(location, now, wantsGps);
@@ -66,11 +66,7 @@ export function createRecorder({ files, location, now, newId, isSaved }: Depende
     });
 
   /** Whatever finds, opens or deletes a log runs one at a time. */
-  function inTurn(work: () => Promise<void>): Promise<void> {
-    const done = turn.then(work);
-    turn = done.catch(() => {});
-    return done;
-  }
+  const inTurn = createTurns();
 
   /** Shows the state at once, then brings the disk and the GPS in line with it. */
   async function settle(): Promise<void> {

@@ -1,6 +1,7 @@
 import { MAX_ACCURACY_M, type Fix } from "@ski/shared/track";
 import { shallow } from "zustand/vanilla/shallow";
 import type { LocationAccess, Tracker } from "../../device/types";
+import { createTurns } from "../turns";
 
 /** Longer than the phone holds fixes back while the screen is off. */
 export const SILENCE_MS = 20_000;
@@ -24,7 +25,7 @@ export function createGpsWatch(tracker: Tracker, now: () => number, isWanted: ()
   let isRunning = false;
   let wantedSince: number | null = null;
   let heard: { at: number; isAccurate: boolean } | null = null;
-  let turn = Promise.resolve();
+  const inTurn = createTurns();
 
   async function switchOn(): Promise<void> {
     const before = access;
@@ -46,8 +47,7 @@ export function createGpsWatch(tracker: Tracker, now: () => number, isWanted: ()
     align(): Promise<void> {
       if (isWanted()) wantedSince ??= now();
       else wantedSince = heard = null;
-      turn = turn.then(() => (isWanted() ? switchOn() : switchOff())).catch(() => {});
-      return turn;
+      return inTurn(() => (isWanted() ? switchOn() : switchOff())).catch(() => {});
     },
 
     hear({ t, acc = MAX_ACCURACY_M }: Fix): void {

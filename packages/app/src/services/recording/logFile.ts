@@ -3,6 +3,7 @@ import { SPORTS } from "@ski/shared";
 import { formatLogEntry, parseFixLog, type ControlEvent, type Fix } from "@ski/shared/track";
 import { z } from "zod";
 import type { FileStore } from "../../device/types";
+import { createTurns } from "../turns";
 
 const FOLDER = "recording";
 const ENDING = ".jsonl";
@@ -47,7 +48,7 @@ export function createLogWriter(files: FileStore, id: string) {
   // A failed append may have got part of the way, and is then repeated whole. The track ignores a
   // repeated fix, and an event that directly follows itself, so each event is appended alone.
   const unwritten: { text: string; takesFixes: boolean }[] = [];
-  let turn: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
   let isFailing = false;
   let isRemoved = false;
 
@@ -64,7 +65,7 @@ export function createLogWriter(files: FileStore, id: string) {
   }
 
   /** Never rejects: ask `isFailing`. */
-  const flush = (): Promise<unknown> => (turn = turn.then(writeAll));
+  const flush = () => inTurn(writeAll);
 
   return {
     id,
@@ -85,13 +86,10 @@ export function createLogWriter(files: FileStore, id: string) {
       else unwritten.push({ text, takesFixes: true });
     },
     /** Waits for appends under way and drops later ones, which would bring the file back. */
-    remove(): Promise<void> {
-      const removal = turn.then(async () => {
+    remove: () =>
+      inTurn(async () => {
         await files.remove(pathOf(id));
         isRemoved = true;
-      });
-      turn = removal.catch(() => {});
-      return removal;
-    },
+      }),
   };
 }

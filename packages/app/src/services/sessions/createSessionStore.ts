@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import type { FileStore, KeyValueStore } from "@/device/types";
+import { createTurns } from "../turns";
 import { decodeTrackFile, encodeTrackFile } from "./trackFile";
 import type { LocalSession, Original } from "./types";
 
@@ -17,7 +18,6 @@ export function createSessionStore({
   const state = createStore(() => ({ byId: new Map<string, LocalSession>() }));
   const get = (id: string) => state.getState().byId.get(id);
   const pathOf = (id: string) => `${FOLDER}/${id}`;
-  let queue: Promise<unknown> = Promise.resolve();
 
   function show(id: string, session: LocalSession | null) {
     const byId = new Map(state.getState().byId);
@@ -27,11 +27,7 @@ export function createSessionStore({
   }
 
   /** Changes run one at a time, so that an edit and a sync cannot undo each other. */
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(work);
-    queue = result.catch(() => {});
-    return result;
-  }
+  const inTurn = createTurns();
 
   async function writeRow(session: LocalSession) {
     await keyValue.set(PREFIX + session.id, JSON.stringify(session));
