@@ -1,6 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import { randomUUID } from "node:crypto";
 import {
+  AN_HOUR_BEHIND,
   button,
   dialog,
   field,
@@ -14,8 +15,6 @@ import {
 } from "./support/account";
 import { expect, openAs, openTab, shown, test } from "./support/fixtures";
 import { installGps } from "./support/gps";
-
-const AN_HOUR_BEHIND = { behindMs: 3600_000 };
 
 async function rename(page, name) {
   await button(page, "Change display name").click();

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import {
+  AN_HOUR_BEHIND,
   button,
   dialog,
   field,
@@ -13,8 +14,6 @@ import {
 } from "./support/account";
 import { expect, openAs, openTab, shown, test } from "./support/fixtures";
 import { installGps } from "./support/gps";
-
-const AN_HOUR_BEHIND = { behindMs: 3600_000 };
 
 /** A browser's share sheet is its download. */
 async function downloaded(page, trigger) {

@@ -5,6 +5,9 @@ import { straightRun, type installGps } from "./gps";
 
 type Gps = Awaited<ReturnType<typeof installGps>>;
 
+/** Leaves room on the clock for a few outings. */
+export const AN_HOUR_BEHIND = { behindMs: 3600_000 };
+
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true }).filter({ visible: true });
 

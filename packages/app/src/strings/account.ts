@@ -69,7 +69,7 @@ export const account = translated({
     following: "Following",
     followers: "Followers",
     blocked: "Blocked skiers",
-    settings: "Account",
+    settings: "Sign-in",
     editName: "Change display name",
     changePassword: "Change password",
     changePasswordBody: "Your other phones will be signed out.",
@@ -144,7 +144,7 @@ export const account = translated({
     codeReplaced: "Den visas bara den här gången. Din gamla kod gäller inte längre.",
     codeSaved: "Jag har sparat den",
 
-    title: "Konto och integritet",
+    title: "Konto",
     guest: "Du åker som gäst",
     guestBody:
       "Dina pass stannar i telefonen. Med ett konto kan du dela dem, följa vänner, ge kudos och kommentera.",
@@ -156,7 +156,7 @@ export const account = translated({
     following: "Följer",
     followers: "Följare",
     blocked: "Blockerade åkare",
-    settings: "Konto",
+    settings: "Inloggning",
     editName: "Byt visningsnamn",
     changePassword: "Byt lösenord",
     changePasswordBody: "Dina andra telefoner loggas ut.",

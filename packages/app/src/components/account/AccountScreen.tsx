@@ -16,6 +16,13 @@ import { LinkRow, RowGroup } from "./Rows";
 import { SignInNotice } from "./SignInNotice";
 import { useExport } from "./useExport";
 
+/** Longer than the tab's name, and must stay clear of the connection state. */
+const HEADER = {
+  headerTitle: strings.account.title,
+  headerTitleAlign: "left",
+  headerTitleAllowFontScaling: false,
+} as const;
+
 const refreshAccount = () => void credentials.refresh();
 
 export function AccountScreen() {
@@ -27,7 +34,7 @@ export function AccountScreen() {
 
   return (
     <Screen>
-      <Tabs.Screen options={{ headerTitle: account.title }} />
+      <Tabs.Screen options={HEADER} />
       <SignInNotice />
       {user ? <ProfileCard user={user} /> : <GuestCard />}
       {user && <GuestSessionsOffer />}

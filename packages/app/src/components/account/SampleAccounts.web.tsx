@@ -12,19 +12,21 @@ export const SampleAccounts: typeof OnPhones = ({ onChoose }) => {
   const { data } = useQuery({ queryKey: ["health"], queryFn: () => api("health", {}) });
   if (!data?.samples) return null;
   return (
-    <Section title={strings.account.sampleAccounts}>
-      <View style={tw`flex-row flex-wrap gap-2`}>
-        {data.samples.accounts.map((sample) => (
-          <Button
-            key={sample.username}
-            variant="secondary"
-            label={sample.username}
-            spokenLabel={strings.account.signInAs(sample.username)}
-            onPress={() => onChoose(sample)}
-            style={tw`grow`}
-          />
-        ))}
-      </View>
-    </Section>
+    <View style={tw`mt-4`}>
+      <Section title={strings.account.sampleAccounts}>
+        <View style={tw`flex-row flex-wrap gap-2`}>
+          {data.samples.accounts.map((sample) => (
+            <Button
+              key={sample.username}
+              variant="secondary"
+              label={sample.username}
+              spokenLabel={strings.account.signInAs(sample.username)}
+              onPress={() => onChoose(sample)}
+              style={tw`grow`}
+            />
+          ))}
+        </View>
+      </Section>
+    </View>
   );
 };
