@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Share } from "react-native";
+import { Linking, Share } from "react-native";
 import { keyValue } from "@/device/keyValue";
 import { credentials } from "@/services/api";
 import { outbox } from "@/services/outbox";
@@ -32,7 +32,7 @@ async function openSession() {
 
 test("a link in the app's scheme opens the session, whatever the case of its id", async () => {
   const { session } = await friends();
-  const listen = jest.spyOn(jest.requireMock("expo-linking"), "addEventListener");
+  const listen = jest.spyOn(Linking, "addEventListener");
   await renderApp("/account");
   const url = `${appConfig.scheme}://session/${session.id.toUpperCase()}`;
   await act(() => listen.mock.lastCall[1]({ url }));
