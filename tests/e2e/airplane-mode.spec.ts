@@ -13,7 +13,7 @@ test("acceptance check 5: a session and a report wait offline, and sync on recon
   api,
   newSkier,
 }) => {
-  const { name } = await starterFacility(api, "Stigtomta lit tracks");
+  const { name } = await starterFacility(api, "Stigtomta elljusspår");
   const skier = await newSkier();
   const gps = await installGps(page, { behindMs: 3600_000 });
   await openAs(page, skier);

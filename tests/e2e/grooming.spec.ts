@@ -10,7 +10,7 @@ test("acceptance check 8: a groomer's log shows on every trail of the facility",
   api,
   newSkier,
 }) => {
-  const { id, name, trails } = await starterFacility(api, "Mullsjö ski trails");
+  const { id, name, trails } = await starterFacility(api, "Mullsjö skidspår");
   const groomer = await newSkier();
   await openAs(page, groomer, "/account");
 
@@ -76,7 +76,7 @@ test("some trails are logged for an earlier time, offline, at the second of two 
   api,
   newSkier,
 }) => {
-  const { id, name, trails } = await starterFacility(api, "Uddevalla ski trails (5 km N)");
+  const { id, name, trails } = await starterFacility(api, "Uddevalla skidspår (5 km N)");
   const groomer = await newSkier();
   for (const facility of ["sample-stadium", id]) admin("grant-groomer", groomer.username, facility);
   await openAs(page, groomer, "/account");

@@ -13,8 +13,7 @@ import { expect, openAs, shown, test } from "./support/fixtures";
 
 const TOO_SOON = "You can report on a trail once every 10 minutes.";
 const sheet = (page) => page.getByRole("dialog", { name: "How is the skiing?" });
-const trailNumber = async (api, n) =>
-  (await starterFacility(api, "Ulricehamn ski trails")).trails[n];
+const trailNumber = async (api, n) => (await starterFacility(api, "Ulricehamn skidspår")).trails[n];
 const onServer = async (api, id) => (await api("listReports", { params: { id }, query: {} })).items;
 
 test("acceptance check 2: a report 2 h old shows rating, depth, glide and age", async ({

@@ -54,7 +54,7 @@ describe("ski trails", () => {
     map.way("0,-200 300,-200", { highway: "residential", name: "Elljusspårsvägen" });
     expect(await lengths()).toEqual([
       ["Bergsspåret", 920],
-      ["Ski trail 700 m", 700],
+      ["Skidspår 700 m", 700],
       ["Elljusspår 300 m", 300],
     ]);
     expect((await imported()).trails.map((trail) => trail.litTrackOnly)).toEqual([
@@ -114,7 +114,7 @@ describe("rollerski routes", () => {
     map.node([1000, 0], { highway: "crossing" });
     const { trails } = await imported();
     expect(trails).toMatchObject([
-      { name: "Asphalt path 1.4 km", widthM: null, elevationProfile: [] },
+      { name: "Asfaltstråk 1,4 km", widthM: null, elevationProfile: [] },
     ]);
     expect(trails[0].crossings).toHaveLength(2);
   });
@@ -155,7 +155,7 @@ describe("regions", () => {
   test("come from the file's own whole borders and places", async () => {
     const { catalogue, missingCounties } = await map.import({});
     expect(catalogue.facilities).toMatchObject([
-      { name: "Falun ski trails", town: "Falun", municipality: "Falun", county: "Dalarnas län" },
+      { name: "Falun skidspår", town: "Falun", municipality: "Falun", county: "Dalarnas län" },
     ]);
     expect(catalogue.towns.at(-1)).toMatchObject({ name: "Malmö", covered: false });
     expect(missingCounties).toHaveLength(16);

@@ -88,7 +88,7 @@ describe.skipIf(!hasReferenceData)("real extracts", () => {
       expect.arrayContaining([
         ["Rheindamm", 5119, 0],
         ["Binnendamm", 1962, 3],
-        ["Asphalt path 6.0 km", 5962, 20],
+        ["Asfaltstråk 6,0 km", 5962, 20],
       ]),
     );
   });
@@ -111,8 +111,8 @@ describe.skipIf(!hasReferenceData)("real extracts", () => {
       [1053, 3],
     ]);
     expect(facilities.map(({ name }) => name).sort()).toEqual([
-      "Oslo asphalt paths",
-      "Oslo ski trails",
+      "Oslo asfaltstråk",
+      "Oslo skidspår",
     ]);
   });
 });

@@ -57,8 +57,8 @@ export const townNameOf = ({ town, founder }: Pick<Group, "town" | "founder">): 
 
 function nameAfterTown(group: Omit<Group, "name">): string {
   const { founder, drafts, town } = group;
-  const skied = drafts.find((draft) => describeKind(draft) === "ski trail");
-  const name = `${townNameOf(group)} ${describeKind(skied ?? founder)}s`;
+  const skied = drafts.find((draft) => draft.kind === "ski" && !draft.litTrackOnly);
+  const name = `${townNameOf(group)} ${describeKind(skied ?? founder)}`;
   const isRemote = town && apartM(town.position, founder.position) > IN_TOWN_M;
   return isRemote && !founder.isAsphaltPath
     ? withOffset(name, town.position, founder.position)

@@ -1,5 +1,5 @@
 // Most mapped trails are unnamed, or called "Elljusspår" (lit track) or after a road they follow.
-// What is added to a name here is in English, so that it is never taken for the local name.
+// What is added to a name here is in Swedish, like the names around it.
 import type { Position } from "@ski/shared";
 import type { Draft } from "./draft";
 import { apartM, bearing, meanPosition } from "./geometry";
@@ -42,22 +42,24 @@ const isCommonName = (name: string) =>
 
 const capitalised = (name: string) => name.charAt(0).toUpperCase() + name.slice(1);
 
+const withComma = (value: number, decimals: number) => value.toFixed(decimals).replace(".", ",");
+
 const withLength = (name: string, lengthM: number | null) =>
   lengthM === null || statedLengthM(name) !== null
     ? name
-    : `${name} ${lengthM < 950 ? `${Math.round(lengthM / 10) * 10} m` : `${(lengthM / 1000).toFixed(1)} km`}`;
+    : `${name} ${lengthM < 950 ? `${Math.round(lengthM / 10) * 10} m` : `${withComma(lengthM / 1000, 1)} km`}`;
 
 export function describeKind({ kind, isAsphaltPath, litTrackOnly }: Draft): string {
-  if (kind === "rollerski") return isAsphaltPath ? "asphalt path" : "rollerski track";
-  return litTrackOnly ? "lit track" : "ski trail";
+  if (kind === "rollerski") return isAsphaltPath ? "asfaltstråk" : "rullskidbana";
+  return litTrackOnly ? "elljusspår" : "skidspår";
 }
 
 function trailName(draft: Draft): string {
   const { mappedName: name, lengthM } = draft;
   const isNetwork = draft.kind === "ski" && draft.lines.length !== 1 && (lengthM ?? 0) > NETWORK_M;
-  const kind = capitalised(describeKind(draft)) + (isNetwork ? " network" : "");
+  const kind = isNetwork ? "Spårsystem" : capitalised(describeKind(draft));
   if (!name || NUMBER_ONLY.test(name)) return withLength(kind, lengthM);
-  if (NOT_A_TRAIL.test(name)) return `${kind} by ${name}`;
+  if (NOT_A_TRAIL.test(name)) return `${kind} vid ${name}`;
   if (!/\p{L}/u.test(withoutLength(name))) return `${kind} ${name}`;
   if (!isCommonName(name)) return capitalised(name);
   return withLength(isNetwork ? kind : capitalised(name), lengthM);
@@ -70,14 +72,14 @@ export function facilityNameFrom(name: string | null): string | null {
   return capitalised(withoutLength(name));
 }
 
-const COMPASS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
+const COMPASS = ["N", "NO", "O", "SO", "S", "SV", "V", "NV"];
 const compassPoint = (from: Position, to: Position) =>
   COMPASS.at(Math.round(bearing(from, to) / (Math.PI / 4)));
 
-/** Adds "(6 km NE)" to a name, in place of any that it has. */
+/** Adds "(6 km NO)" to a name, in place of any that it has. */
 export function withOffset(name: string, from: Position, to: Position, decimals = 0): string {
-  const km = Math.max(apartM(from, to) / 1000, 10 ** -decimals).toFixed(decimals);
-  return `${name.replace(/ \([\d.]+ km [NESW]+\)$/, "")} (${km} km ${compassPoint(from, to)})`;
+  const km = withComma(Math.max(apartM(from, to) / 1000, 10 ** -decimals), decimals);
+  return `${name.replace(/ \([\d,]+ km [NOSV]+\)$/, "")} (${km} km ${compassPoint(from, to)})`;
 }
 
 interface Named {
