@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Card, Figure, Text } from "@/components/ui";
 import { seasonOf, weekOf, type Period } from "@/services/sessions/history";
 import type { LocalSession } from "@/services/sessions/types";
@@ -7,11 +7,14 @@ import * as strings from "@/strings";
 import { formatDuration, formatKm } from "@/strings/format";
 import { useTheme } from "@/theme";
 
+const CARD_WIDTH = 144;
+
 function PeriodCard({ label, period, testID }: { label: string; period: Period; testID: string }) {
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { count, distanceM, movingSec, bySport } = period;
   return (
-    <Card testID={testID} style={tw`grow basis-36 gap-2`}>
+    <Card testID={testID} style={[tw`grow gap-2`, { flexBasis: CARD_WIDTH * fontScale }]}>
       <View>
         <Figure label={label} value={formatKm(distanceM, 1)} unit="km" />
         <Text variant="meta" color="muted">

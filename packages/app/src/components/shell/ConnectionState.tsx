@@ -7,6 +7,8 @@ import { useAllUnsent } from "@/stores/unsent";
 import * as strings from "@/strings";
 import { useTheme } from "@/theme";
 
+export const CONNECTION_STATE_WIDTH = 124;
+
 /** The header's right corner. It opens the list of unsent changes. */
 export function ConnectionState() {
   const { tw } = useTheme();
@@ -30,11 +32,20 @@ export function ConnectionState() {
     <Touchable
       testID="connection-state"
       onPress={() => router.navigate("/unsent")}
-      style={tw`min-h-12 flex-row items-center gap-1.5 px-4`}
+      style={[
+        tw`min-h-12 flex-row items-center gap-1.5 pl-2 pr-4`,
+        { maxWidth: CONNECTION_STATE_WIDTH },
+      ]}
     >
       <View style={tw`h-2 w-2 rounded-full bg-${dot}`} />
-      <Text variant="small" color="muted" maxFontSizeMultiplier={1.3}>
-        {parts.join(" · ") || strings.common.online}
+      <Text
+        variant="small"
+        color="muted"
+        maxFontSizeMultiplier={1.3}
+        numberOfLines={2}
+        style={tw`shrink`}
+      >
+        {parts.join("\n") || strings.common.online}
       </Text>
     </Touchable>
   );

@@ -1,13 +1,29 @@
-import { FONT, useTheme } from "@/theme";
-import { ConnectionState } from "./ConnectionState";
+import { useWindowDimensions } from "react-native";
+import { Text } from "@/components/ui";
+import { useTheme } from "@/theme";
+import { CONNECTION_STATE_WIDTH, ConnectionState } from "./ConnectionState";
 
-/** The header that tabs and stacked screens share. */
+const BACK_BUTTON_WIDTH = 56;
+
+/** The header that tabs and stacked screens share. A long title gives way to its neighbours. */
 export function useHeaderOptions() {
   const { colors } = useTheme();
+  const maxWidth = useWindowDimensions().width - BACK_BUTTON_WIDTH - CONNECTION_STATE_WIDTH;
   return {
+    headerTitle: ({ children }: { children: string }) =>
+      children === "" ? null : (
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={{ maxWidth }}
+        >
+          {children}
+        </Text>
+      ),
     headerRight: () => <ConnectionState />,
+    headerBackVisible: false,
     headerStyle: { backgroundColor: colors.page },
-    headerTintColor: colors.ink,
-    headerTitleStyle: { fontFamily: FONT.bold, fontSize: 18 },
   };
 }

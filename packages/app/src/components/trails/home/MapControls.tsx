@@ -23,7 +23,7 @@ function ModeToggle({ mode }: { mode: Mode }) {
     <View
       role="radiogroup"
       aria-label={strings.trails.mode}
-      style={tw`flex-row self-start ${FLOATING}`}
+      style={tw`max-w-full flex-row self-start ${FLOATING}`}
     >
       {MODES.map((option) => {
         const isOn = option === mode;
@@ -35,12 +35,18 @@ function ModeToggle({ mode }: { mode: Mode }) {
             aria-checked={isOn}
             onPress={() => !isOn && switchMode(option)}
             style={tw.style(
-              "min-h-12 flex-row items-center gap-1.5 rounded-full px-4",
+              "min-h-12 shrink flex-row items-center gap-1.5 rounded-full px-4",
               isOn && "bg-ink",
             )}
           >
             <Icon name={MODE_ICONS[option]} size={18} color={color} />
-            <Text variant="strong" color={color} maxFontSizeMultiplier={LARGEST_TEXT}>
+            <Text
+              variant="strong"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={LARGEST_TEXT}
+              style={tw`shrink`}
+            >
               {strings.trails.modes[option]}
             </Text>
           </Touchable>
