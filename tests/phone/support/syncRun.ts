@@ -26,10 +26,11 @@ export async function runSync(seed, { server, clock, skiers, friend, friendSessi
   const below = (count) => uniformInt(generator, 0, count - 1);
   const pick = (options) => options[below(options.length || 1)];
 
-  /** For each thing, the values that it may end with: one, unless the app died changing it. */
+  /** For each thing, the values that it may end with: one, unless a kill or a race leaves it open. */
   const meant = new Map<string, Set<string>>();
   const deleted = new Map<string, "surely" | "perhaps">();
   const tokens = new Map<string, { userId: string; isRevoked: boolean }>();
+  const toggledOn = new Set<string>();
   const comments = [];
 
   const network = createNetwork((url, init) => {
@@ -104,6 +105,10 @@ export async function runSync(seed, { server, clock, skiers, friend, friendSessi
       const edit = ownerId && below(2) ? toggled : { title: `t${clock.now()}` };
       const value = describeSession({ ...session, ...edit });
       await intend(phone, id, value, phone.app.library.edit(id, edit));
+      // A rename shares nothing: if it finds that the other phone has unshared, that stands.
+      if (edit === toggled) toggledOn.add(`${id} ${phones.indexOf(phone)}`);
+      else if (toggledOn.has(`${id} ${1 - phones.indexOf(phone)}`))
+        meant.get(id).add(describeSession({ ...session, ...edit, visibility: "private" }));
     },
 
     async remove(phone) {
