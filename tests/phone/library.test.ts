@@ -117,6 +117,27 @@ describe("two phones", () => {
     expect(first.store.get(id)).toMatchObject({ visibility: "private", syncState: "synced" });
   });
 
+  test("an unshare made offline holds, although another phone has renamed the session since", async () => {
+    let isOnline = true;
+    const [first, second] = [
+      await signedIn({ isOnline: () => isOnline }),
+      await signedIn({ now: () => Date.now() + 1000 }),
+    ];
+    const id = await saved(first, SHARED);
+    await second.library.pull();
+    isOnline = false;
+    await first.library.edit(id, { visibility: "private" });
+    await second.library.edit(id, { title: "Renamed" });
+    await second.outbox.flush();
+
+    isOnline = true;
+    await first.outbox.flush();
+    await second.library.pull();
+    const outcome = { title: "Renamed", visibility: "private" };
+    expect(await onServer(id)).toMatchObject({ ...outcome, track: null });
+    expect([first.store.get(id), second.store.get(id)]).toMatchObject([outcome, outcome]);
+  });
+
   test("a session shared without its map gets one only when the skier adds it", async () => {
     const [first, second] = [await signedIn(), await signedIn()];
     const id = await saved(first);

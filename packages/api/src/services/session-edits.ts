@@ -9,6 +9,8 @@ type Stored = typeof sessions.$inferSelect;
 /** The columns that an upload sets. An undefined one keeps its stored value. */
 export type Edit = Omit<typeof sessions.$inferInsert, "ownerId" | "version">;
 
+const UNSHARED = { ...NO_PLACE, leadingTrails: [], visibility: "private" as const };
+
 function checkedPreview(track: string): string | null {
   try {
     return previewOf(trackFromText(track));
@@ -37,14 +39,14 @@ export function editFrom({ sharesNow, ...body }: SessionBody, now: Date): Edit {
     // Otherwise a phone whose clock runs ahead would outvote every later edit.
     editedAt: claim && claim < now ? claim : now,
   };
-  if (body.visibility === "private") return { ...facts, ...NO_PLACE, leadingTrails: [] };
+  if (body.visibility === "private") return { ...facts, ...UNSHARED };
   if (!isShareable(body)) {
     throw new Refusal(
       "too_short_to_share",
       `Sessions under ${LIMITS.shareMinDistanceM} m or ${LIMITS.shareMinMovingSec} s cannot be shared.`,
     );
   }
-  return { ...facts, ...placeOf(body), sharedClaim: claim };
+  return { ...facts, ...placeOf(body), sharedClaim: sharesNow === false ? undefined : claim };
 }
 
 /**
@@ -57,8 +59,23 @@ function repeatsUndoneShare({ sharedClaim: claim, editedAt }: Edit, stored: Stor
   return newerByMs === 0 || (newerByMs < 0 && claim > editedAt);
 }
 
+/** An unshare is overtaken only by a later tap on Share, never by a later rename. */
+function lateUnshare(edit: Edit, stored: Stored): Edit | null {
+  const { visibility, sharedClaim } = stored;
+  if (edit.visibility !== "private" || visibility === "private") return null;
+  if (!sharedClaim || edit.editedAt <= sharedClaim || edit.editedAt >= stored.editedAt) return null;
+  return { ...stored, ...UNSHARED };
+}
+
+/** What an upload may change in a stored session, or null for nothing. */
+export function allowedEdit(body: SessionBody, edit: Edit, stored: Stored): Edit | null {
+  const staysPrivate = stored.visibility === "private" && body.sharesNow === false;
+  const allowed = staysPrivate ? { ...edit, ...UNSHARED } : edit;
+  return changes(allowed, stored) ? allowed : lateUnshare(edit, stored);
+}
+
 /** False for a replay, and for an edit that a later one has overtaken. */
-export function changes(edit: Edit, stored: Stored): boolean {
+function changes(edit: Edit, stored: Stored): boolean {
   if (edit.editedAt < stored.editedAt || repeatsUndoneShare(edit, stored)) return false;
   return Object.entries(edit).some(
     ([column, value]) =>

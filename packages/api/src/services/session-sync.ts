@@ -16,7 +16,7 @@ import { accountGone } from "./accounts";
 import type { Actor } from "./context";
 import { readCursor, ROWS_TO_FETCH, toPage } from "./paging";
 import { getCard, ownFields, toOwnSession } from "./session-cards";
-import { changes, editFrom } from "./session-edits";
+import { allowedEdit, editFrom } from "./session-edits";
 
 /**
  * Runs one change to a skier's sessions; `change` says whether it used the version. The lock on
@@ -55,9 +55,8 @@ export async function saveSession(me: Actor, body: SessionBody): Promise<Session
     const [stored] = await tx.select().from(sessions).where(isThis);
     if (stored) {
       if (stored.ownerId !== me.userId) throw noSuchSession();
-      const staysPrivate = stored.visibility === "private" && body.sharesNow === false;
-      const allowed = staysPrivate ? editFrom({ ...body, visibility: "private" }, me.now) : edit;
-      if (!changes(allowed, stored)) return false;
+      const allowed = allowedEdit(body, edit, stored);
+      if (!allowed) return false;
       await tx
         .update(sessions)
         .set({ ...allowed, version })
