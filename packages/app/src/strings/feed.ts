@@ -12,7 +12,6 @@ export const feed = translated({
     nothingSharedBody: "When the skiers you follow share a session, it shows up here.",
 
     session: "Session",
-    map: "Map of the session",
     withheldShort: "No map until you are confirmed",
     withheld: (name: string) =>
       `You will see the map, trails and splits once ${name} has confirmed you as a follower.`,
@@ -69,7 +68,6 @@ export const feed = translated({
     nothingSharedBody: "När åkarna du följer delar ett pass syns det här.",
 
     session: "Pass",
-    map: "Karta över passet",
     withheldShort: "Ingen karta förrän du är godkänd",
     withheld: (name) =>
       `Du ser karta, spår och kilometertider när ${name} har godkänt dig som följare.`,

@@ -24,7 +24,7 @@ export const positionOf = ({ lat, lon }: Place): Position => [lon, lat];
 export const linesOf = (geometry: LineGeometry): Position[][] =>
   geometry.type === "LineString" ? [geometry.coordinates] : geometry.coordinates;
 
-export const trackLines = (track: Track): Position[][] =>
+export const trackLines = (track: Place[][]): Position[][] =>
   track.map((segment) => segment.map(positionOf));
 
 export function lineLengthM(positions: readonly Position[]): number {

@@ -1,5 +1,4 @@
 import type { SessionCard } from "@ski/shared";
-import type { ReactNode } from "react";
 import { View } from "react-native";
 import { SendState, WaitingPill } from "@/components/outbox/SendState";
 import { Icon, Text, Touchable, type IconName } from "@/components/ui";
@@ -44,12 +43,10 @@ interface Props {
   onComments: () => void;
   /** On a card, which does not show the comments themselves, their state is told here. */
   tellsOfComments?: boolean;
-  /** More buttons, at the end of the row. */
-  children?: ReactNode;
 }
 
 /** The kudos and comment buttons. A tap on kudos renders this and nothing around it. */
-export function Reactions({ session, onComments, tellsOfComments, children }: Props) {
+export function Reactions({ session, onComments, tellsOfComments }: Props) {
   const { tw } = useTheme();
   const { feed } = strings;
   const isMine = useUser()?.id === session.ownerId;
@@ -77,9 +74,9 @@ export function Reactions({ session, onComments, tellsOfComments, children }: Pr
           label={feed.commentCount(session.commentCount)}
           onPress={() => onComments()}
         />
-        <View style={tw`ml-auto max-w-full flex-row items-center`}>{children}</View>
         {pending.some(({ refusal }) => !refusal) && (
-          <View style={tw`max-w-full`}>
+          // Its text wraps in what room there is, so that a tap does not change the row's height.
+          <View style={tw`shrink grow basis-28 flex-row justify-end`}>
             <WaitingPill />
           </View>
         )}

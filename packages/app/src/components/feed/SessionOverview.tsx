@@ -34,28 +34,31 @@ export function SessionOverview({ session, me, onComments }: Props) {
     <View style={tw`gap-4 pb-2`}>
       <View style={tw`gap-2`}>
         <SessionByline session={session} />
-        <Text role="heading" variant="title">
-          {session.title}
-        </Text>
-      </View>
-      <SessionPlace session={session} />
-      <SessionFigures session={session} />
-      {onComments && (
-        <View style={tw`gap-2`}>
-          <Reactions session={session} onComments={onComments}>
+        <View style={tw`flex-row items-center`}>
+          <Text role="heading" variant="title" style={tw`min-w-0 flex-1`}>
+            {session.title}
+          </Text>
+          {isShared && (
             <IconButton
               icon="share-outline"
               label={feed.shareLink}
               onPress={() => shareSessionLink(id)}
             />
-            {!isMine && (
-              <IconButton
-                icon="flag-outline"
-                label={flags.titles.session}
-                onPress={() => setFlagging(true)}
-              />
-            )}
-          </Reactions>
+          )}
+          {!isMine && (
+            <IconButton
+              icon="flag-outline"
+              label={flags.titles.session}
+              onPress={() => setFlagging(true)}
+            />
+          )}
+        </View>
+      </View>
+      <SessionPlace session={session} />
+      <SessionFigures session={session} />
+      {onComments && (
+        <View style={tw`gap-2`}>
+          <Reactions session={session} onComments={onComments} />
           <KudosGivers session={session} me={me} />
         </View>
       )}

@@ -1,8 +1,8 @@
 import { EmptyState, PagedList, Screen } from "@/components/ui";
 import { useFollowing } from "@/queries/people";
 import * as strings from "@/strings";
-import { FindSkiersButton, FollowButton } from "./buttons";
-import { PersonRow } from "./PersonRow";
+import { FindSkiersButton } from "./buttons";
+import { FollowRow } from "./PersonRow";
 import { SignedInOnly } from "./SignedInOnly";
 
 function Following() {
@@ -12,11 +12,7 @@ function Following() {
       <PagedList
         query={query}
         items={people}
-        renderItem={(person) => (
-          <PersonRow person={person}>
-            <FollowButton person={person} />
-          </PersonRow>
-        )}
+        renderItem={(person) => <FollowRow person={person} />}
         empty={
           <EmptyState icon="people-outline" title={strings.people.followingNoOne}>
             <FindSkiersButton />

@@ -18,8 +18,7 @@ import {
 import { useNewFollowers, usePeopleSearch } from "@/queries/people";
 import * as strings from "@/strings";
 import { useTheme } from "@/theme";
-import { FollowButton } from "./buttons";
-import { PersonRow } from "./PersonRow";
+import { FollowRow } from "./PersonRow";
 import { SignedInOnly } from "./SignedInOnly";
 
 const TYPING_PAUSE_MS = 200;
@@ -33,11 +32,7 @@ function Matches({ text }: { text: string }) {
     <PagedList
       query={query}
       items={people}
-      renderItem={(person) => (
-        <PersonRow person={person}>
-          <FollowButton person={person} />
-        </PersonRow>
-      )}
+      renderItem={(person) => <FollowRow person={person} />}
       empty={
         isBehind ? (
           <Spinner />

@@ -1,9 +1,12 @@
 import type { Person } from "@ski/shared";
 import { router } from "expo-router";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
 import { useTheme } from "@/theme";
 import { Avatar } from "./Avatar";
+
+/** With less room than this for the name, what sits beside it moves to the next line. */
+const LEAST_WIDTH = 150;
 
 export const openPerson = ({ id }: Person): void =>
   router.push({ pathname: "/person/[id]", params: { id } });
@@ -18,11 +21,12 @@ interface Props {
 /** A skier's face and name, which open their page. It fills the row that it is put in. */
 export function PersonLink({ person, detail = `@${person.username}`, size }: Props) {
   const { tw } = useTheme();
+  const flexBasis = LEAST_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
       role="link"
       onPress={() => openPerson(person)}
-      style={tw`min-h-12 shrink grow basis-36 flex-row items-center gap-3`}
+      style={[tw`min-h-12 shrink grow flex-row items-center gap-3`, { flexBasis }]}
     >
       <Avatar person={person} size={size} />
       <View style={tw`flex-1`}>

@@ -1,9 +1,10 @@
-import type { Person } from "@ski/shared";
+import type { Person, Relation } from "@ski/shared";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { SendState } from "@/components/outbox/SendState";
 import { useUnsentAbout } from "@/queries/people";
 import { useTheme } from "@/theme";
+import { FollowButton } from "./buttons";
 import { PersonLink } from "./PersonLink";
 
 interface Props {
@@ -24,5 +25,13 @@ export function PersonRow({ person, detail, children }: Props) {
       </View>
       {unsent && <SendState item={unsent} />}
     </View>
+  );
+}
+
+export function FollowRow({ person }: { person: Relation }) {
+  return (
+    <PersonRow person={person}>
+      <FollowButton person={person} />
+    </PersonRow>
   );
 }
