@@ -14,6 +14,6 @@ function themeFor(scheme: "light" | "dark") {
 
 const THEMES = { light: themeFor("light"), dark: themeFor("dark") };
 
-export function useTheme() {
+export function useLook() {
   return THEMES[useColorScheme() === "dark" ? "dark" : "light"];
 }

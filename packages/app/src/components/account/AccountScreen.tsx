@@ -6,7 +6,7 @@ import { ListRow, Screen } from "@/components/ui";
 import { credentials } from "@/services/api";
 import { useUser } from "@/stores/account";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { askToSignOut } from "./askToSignOut";
 import { GuestCard } from "./GuestCard";
 import { GuestSessionsOffer } from "./GuestSessions";
@@ -26,7 +26,7 @@ const HEADER = {
 const refreshAccount = () => void credentials.refresh();
 
 export function AccountScreen() {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const { account, privacy, common } = strings;
   const user = useUser();
   const { startExport, isExporting } = useExport();

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button, Card, Notice, Screen, Text } from "@/components/ui";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 interface Props {
   title: string;
@@ -19,7 +19,7 @@ interface Props {
 
 /** The layout of every form about credentials. The button and its failure stay over the keyboard. */
 export function FormCard({ title, heading, body, action, submit, busy, failure, ...slots }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <Screen
       title={title}

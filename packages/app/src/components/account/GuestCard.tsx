@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import { View } from "react-native";
 import { Button, Card, Text } from "@/components/ui";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 export function GuestCard() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { account } = strings;
   return (
     <Card style={tw`p-4`}>

@@ -4,7 +4,7 @@ import { library } from "@/services/sessions";
 import { askToConfirm } from "@/stores/confirmation";
 import { showError } from "@/stores/toast";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const countOnlyHere = () =>
   library.visible().filter(({ syncState }) => syncState === "local").length;
@@ -24,7 +24,7 @@ export async function offerGuestSessions(): Promise<void> {
 }
 
 export function GuestSessionsOffer() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { account } = strings;
   const count = useStore(library.state, countOnlyHere);
   if (count === 0) return null;

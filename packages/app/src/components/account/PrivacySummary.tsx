@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Card, Icon, Section, Text, type IconName } from "@/components/ui";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const STATEMENTS: [keyof typeof strings.privacy.statements, IconName][] = [
   ["position", "location-outline"],
@@ -12,7 +12,7 @@ const STATEMENTS: [keyof typeof strings.privacy.statements, IconName][] = [
 ];
 
 export function PrivacySummary() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { privacy } = strings;
   return (
     <>

@@ -6,11 +6,11 @@ import { Avatar } from "@/components/people/Avatar";
 import { Card, IconButton, Pill, Text } from "@/components/ui";
 import { useUnsent } from "@/stores/unsent";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { DisplayNameSheet } from "./DisplayNameSheet";
 
 export function ProfileCard({ user }: { user: Account }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { account } = strings;
   const [isEditing, setEditing] = useState(false);
   const [renaming] = useUnsent("displayName");

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button, EmptyState, Notice, Screen, Text } from "@/components/ui";
 import { showProblem } from "@/stores/toast";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 interface Props {
   code: string;
@@ -15,7 +15,7 @@ interface Props {
 
 /** The code can never be shown again, so only its button leaves this screen. */
 export function RecoveryCode({ code, replacesOld, onSaved }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { account } = strings;
   const [isSaved, setSaved] = useState(false);
   usePreventRemove(!isSaved, () => showProblem(account.codeHeading));

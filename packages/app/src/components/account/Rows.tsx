@@ -2,11 +2,11 @@ import { router, type Href } from "expo-router";
 import { Children, type ComponentProps, type ReactNode } from "react";
 import { View } from "react-native";
 import { Card, Icon, ListRow, Section } from "@/components/ui";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 /** A titled card of rows, with a line between them. */
 export function RowGroup({ title, children }: { title: string; children: ReactNode }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <Section title={title}>
       <Card style={tw`gap-0 py-0`}>

@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { Button, Section } from "@/components/ui";
 import { api } from "@/services/api";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import type { SampleAccounts as OnPhones } from "./SampleAccounts";
 
 /** One-tap sign-in, on a server that was started with sample data. */
 export const SampleAccounts: typeof OnPhones = ({ onChoose }) => {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { data } = useQuery({ queryKey: ["health"], queryFn: () => api("health", {}) });
   if (!data?.samples) return null;
   return (

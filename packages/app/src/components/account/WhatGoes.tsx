@@ -7,11 +7,11 @@ import { isVisibleTo } from "@/services/sessions/createLibrary";
 import { useUser } from "@/stores/account";
 import { useRecording } from "@/stores/recording";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 /** What Delete all takes, including what the user cannot see. */
 export function WhatGoes() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { privacy } = strings;
   const user = useUser();
   const userId = user?.id ?? null;
@@ -48,7 +48,7 @@ export function WhatGoes() {
 }
 
 function Place({ name, what }: { name: string; what: string }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <>
       <Text variant="label" color="muted" style={tw`mt-2`}>

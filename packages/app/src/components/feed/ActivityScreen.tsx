@@ -12,7 +12,7 @@ import { markActivitySeen } from "@/services/feed/actions";
 import { useNow } from "@/stores/clock";
 import * as strings from "@/strings";
 import { formatAge } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { openSession } from "./navigation";
 
 const ICONS = { kudos: "thumbs-up", comment: "chatbubble", follow: "person-add" } as const;
@@ -24,7 +24,7 @@ interface RowProps {
 }
 
 function ActivityRow({ event, mayConfirm, now }: RowProps) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { feed, people } = strings;
   const { kind, actor, session, text, createdAt } = event;
   const open = () =>

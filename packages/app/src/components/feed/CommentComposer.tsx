@@ -4,7 +4,7 @@ import { Icon, TextField, Touchable } from "@/components/ui";
 import { sendCommentDraft } from "@/services/feed/actions";
 import { setCommentDraft, useCommentDraft } from "@/stores/commentDrafts";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 /** Room to paste too much and then shorten it, without a runaway paste filling the storage. */
 const DRAFT_UNITS = 5 * LIMITS.commentChars;
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function CommentComposer({ session, myId, onSend }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { feed } = strings;
   const place = { userId: myId, sessionId: session.id };
   const draft = useCommentDraft(place);

@@ -9,7 +9,7 @@ import { askToDeleteComment } from "@/services/feed/actions";
 import type { ThreadEntry } from "@/services/feed/overlay";
 import * as strings from "@/strings";
 import { formatAge } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 interface Props {
   comment: ThreadEntry;
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function CommentRow({ comment, session, myId, now }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { feed } = strings;
   const [isFlagging, setFlagging] = useState(false);
   const { id, author, text, createdAt, unsent } = comment;

@@ -5,7 +5,7 @@ import { SessionFigures } from "@/components/sessions/SessionFigures";
 import { TraceThumbnail } from "@/components/sessions/TraceThumbnail";
 import { Card, Icon, Text, Touchable, type IconName } from "@/components/ui";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { openSession } from "./navigation";
 import { Reactions } from "./Reactions";
 import { SessionByline } from "./SessionByline";
@@ -13,7 +13,7 @@ import { SessionByline } from "./SessionByline";
 const TRACE_HEIGHT = 140;
 
 function PlaceLine({ icon, text }: { icon: IconName; text: string }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View style={tw`flex-row gap-1.5`}>
       <Icon name={icon} size={18} color="muted" />
@@ -25,7 +25,7 @@ function PlaceLine({ icon, text }: { icon: IconName; text: string }) {
 }
 
 export const FeedCard = memo(function FeedCard({ session }: { session: SessionCard }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { id, title, preview, placeWithheld } = session;
   const trails = session.trails.filter(({ headline }) => headline).map(({ name }) => name);
   return (

@@ -7,12 +7,12 @@ import { useHasUnreadActivity } from "@/queries/activity";
 import { refreshStaleFeed, reloadFeedFromTop, useFeed } from "@/queries/feed";
 import { useFollowing } from "@/queries/people";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { FeedCard } from "./FeedCard";
 import { UnreadDot } from "./UnreadDot";
 
 function Shortcuts() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { feed, people } = strings;
   const hasUnread = useHasUnreadActivity();
   const shortcut = tw`min-h-12 max-w-full flex-row items-center gap-2 rounded-full bg-sunken px-4`;

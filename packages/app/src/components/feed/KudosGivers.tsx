@@ -4,14 +4,14 @@ import { Avatar } from "@/components/people/Avatar";
 import { Icon, Text, Touchable } from "@/components/ui";
 import { useKudosGivers } from "@/queries/sharedSession";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { openKudos } from "./navigation";
 
 const NAMED = 3;
 
 /** The latest few who gave kudos. It opens the whole list. */
 export function KudosGivers({ session, me }: { session: SessionCard; me: Account }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { feed } = strings;
   const { givers, kudosCount } = useKudosGivers(session, me);
   const named = givers.slice(0, NAMED);

@@ -6,7 +6,7 @@ import { useKudos, useUnsentCommentsOn } from "@/queries/feed";
 import { setKudos } from "@/services/feed/actions";
 import { useUser } from "@/stores/account";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { openKudos } from "./navigation";
 
 interface CountButtonProps {
@@ -19,7 +19,7 @@ interface CountButtonProps {
 }
 
 function CountButton({ icon, count, label, isLit, ...rest }: CountButtonProps) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const color = isLit ? "onBrand" : "ink";
   return (
     <Touchable
@@ -47,7 +47,7 @@ interface Props {
 
 /** The kudos and comment buttons. A tap on kudos renders this and nothing around it. */
 export function Reactions({ session, onComments, tellsOfComments }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { feed } = strings;
   const isMine = useUser()?.id === session.ownerId;
   const { gaveKudos, kudosCount, unsent } = useKudos(session);

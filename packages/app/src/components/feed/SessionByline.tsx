@@ -4,11 +4,11 @@ import { PersonLink } from "@/components/people/PersonLink";
 import { Pill } from "@/components/ui";
 import * as strings from "@/strings";
 import { formatDateAndTime } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 /** Who skied, when and how. */
 export function SessionByline({ session }: { session: SessionCard }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
       <PersonLink person={session.owner} detail={formatDateAndTime(session.startedAt)} />

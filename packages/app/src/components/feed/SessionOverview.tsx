@@ -9,7 +9,7 @@ import { SplitBars } from "@/components/sessions/SplitBars";
 import { Button, IconButton, Text } from "@/components/ui";
 import { shareSessionLink } from "@/services/feed/actions";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { KudosGivers } from "./KudosGivers";
 import { Reactions } from "./Reactions";
 import { SessionByline } from "./SessionByline";
@@ -24,7 +24,7 @@ interface Props {
 
 /** Everything above the comment thread. */
 export function SessionOverview({ session, me, onComments }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { feed, flags } = strings;
   const [isFlagging, setFlagging] = useState(false);
   const { id } = session;

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 /** A dot on an icon's corner. The control that holds it says the same in its label. */
 export function UnreadDot({ isShown, children }: { isShown: boolean; children: ReactNode }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View>
       {children}

@@ -7,7 +7,7 @@ import { useFacilityNames, useGroomerRoles } from "@/queries/groomerRoles";
 import { useUnsent } from "@/stores/unsent";
 import * as strings from "@/strings";
 import { formatDayAndTime } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 interface StatusProps {
   icon: IconName;
@@ -17,7 +17,7 @@ interface StatusProps {
 }
 
 function StatusRow({ icon, title, detail, children }: StatusProps) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View style={tw`gap-2 py-2`}>
       <View style={tw`flex-row items-center gap-3`}>

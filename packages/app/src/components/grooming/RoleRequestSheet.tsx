@@ -7,7 +7,7 @@ import { requestGroomerRole } from "@/services/grooming";
 import { showToast } from "@/stores/toast";
 import * as strings from "@/strings";
 import { explainError } from "@/strings/errors";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const requestForm = roleRequestBody.pick({ note: true });
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function RoleRequestSheet({ facility, onClose }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { grooming } = strings;
   const { control, handleSubmit, getValues, setError, formState } = useForm({
     resolver: zodResolver(requestForm),

@@ -4,7 +4,7 @@ import { HOUR_MS, QUARTER_MS, stepTime, type GroomingTime } from "@/services/gro
 import { useNow } from "@/stores/clock";
 import * as strings from "@/strings";
 import { formatAge, formatDayAndTime } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const STEPS = [
   { label: "1 h", ms: HOUR_MS },
@@ -18,7 +18,7 @@ interface Props {
 
 /** Large buttons rather than the platform's time picker, whose wheels need bare fingers. */
 export function TimeStepper({ time, onChange }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { grooming } = strings;
   const now = useNow();
   const step = (ms: number) => onChange(stepTime(time, ms, now));

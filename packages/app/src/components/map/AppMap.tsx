@@ -1,7 +1,7 @@
 import { TrailMap, type TrailMapProps } from "@ski/map";
 import { readTiles } from "@/device/basemap";
 import { basemap } from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 type AppMapProps = Omit<TrailMapProps, "scheme" | "credit" | "label" | "readTiles"> & {
   /** Tells a screen reader what this map shows. */
@@ -10,7 +10,7 @@ type AppMapProps = Omit<TrailMapProps, "scheme" | "credit" | "label" | "readTile
 
 /** The map, in the app's scheme and language and over its basemap. */
 export function AppMap({ label = basemap.label, ...props }: AppMapProps) {
-  const { scheme } = useTheme();
+  const { scheme } = useLook();
   return (
     <TrailMap
       {...props}

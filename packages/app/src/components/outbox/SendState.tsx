@@ -5,7 +5,7 @@ import type { OutboxItem } from "@/services/outbox/createOutbox";
 import { showError } from "@/stores/toast";
 import * as strings from "@/strings";
 import { reasonFor } from "@/strings/errors";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 export function WaitingPill() {
   return <Pill tone="warning" icon="time-outline" label={strings.outbox.waiting} />;
@@ -13,7 +13,7 @@ export function WaitingPill() {
 
 /** "Waiting to send", or why the server refused, with the two ways on. */
 export function SendState({ item }: { item: OutboxItem }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   if (!item.refusal) return <WaitingPill />;
   return (
     <Notice tone="danger" text={`${strings.outbox.notSent}. ${reasonFor(item.refusal)}`}>

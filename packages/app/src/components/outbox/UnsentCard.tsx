@@ -4,12 +4,12 @@ import type { OutboxItem } from "@/services/outbox/createOutbox";
 import { useUser } from "@/stores/account";
 import * as strings from "@/strings";
 import { formatDayAndTime } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { describeWrite } from "./describeWrite";
 import { SendState } from "./SendState";
 
 export function UnsentCard({ item }: { item: OutboxItem }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const isFromGuestDays = useUser() !== null && item.authorId === null;
   const { icon, title, details = [] } = describeWrite(item.write);
   return (

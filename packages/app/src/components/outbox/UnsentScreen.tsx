@@ -8,7 +8,7 @@ import { useConnection } from "@/stores/connection";
 import { showProblem } from "@/stores/toast";
 import { useAllUnsent } from "@/stores/unsent";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { UnsentCard } from "./UnsentCard";
 
 async function sendNow() {
@@ -17,7 +17,7 @@ async function sendNow() {
 }
 
 export function UnsentScreen() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const texts = strings.outbox;
   const items = useAllUnsent();
   const isOnline = useConnection((state) => state.isOnline);

@@ -1,7 +1,7 @@
 import type { Person } from "@ski/shared";
 import { View } from "react-native";
 import { Text } from "@/components/ui";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const SIZES = {
   small: { box: "h-9 w-9", text: "small" },
@@ -22,7 +22,7 @@ export function Avatar({
   person: Person;
   size?: keyof typeof SIZES;
 }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { box, text } = SIZES[size];
   return (
     <View aria-hidden style={tw`${box} items-center justify-center rounded-full bg-brandTint`}>

@@ -17,7 +17,7 @@ import {
 } from "@/components/ui";
 import { useNewFollowers, usePeopleSearch } from "@/queries/people";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { FollowRow } from "./PersonRow";
 import { SignedInOnly } from "./SignedInOnly";
 
@@ -45,7 +45,7 @@ function Matches({ text }: { text: string }) {
 }
 
 function MyPeople({ me }: { me: Account }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { people } = strings;
   const waiting = useNewFollowers().length;
   const chevron = <Icon name="chevron-forward" color="muted" />;
@@ -91,7 +91,7 @@ function MyPeople({ me }: { me: Account }) {
 }
 
 function PeopleSearch({ me }: { me: Account }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const [typed, setTyped] = useState("");
   const text = typed.trim();
   return (

@@ -7,14 +7,14 @@ import { useUnsentAbout } from "@/queries/people";
 import { askToBlock, askToRemoveFollower } from "@/services/people/actions";
 import { isNewFollower } from "@/services/people/relations";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { Avatar } from "./Avatar";
 import { ConfirmFollowerButton, FollowButton } from "./buttons";
 import { FlagSheet } from "./FlagSheet";
 
 /** Unfolds in the page rather than in a sheet, since iOS cannot open one sheet from another. */
 function MoreOptions({ person }: { person: Relation }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { people, flags } = strings;
   const [isFlagging, setFlagging] = useState(false);
   return (
@@ -41,7 +41,7 @@ function MoreOptions({ person }: { person: Relation }) {
 }
 
 function RelationControls({ person }: { person: Relation }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const [isUnfolded, setUnfolded] = useState(false);
   const unsent = useUnsentAbout(person.id);
   return (
@@ -69,7 +69,7 @@ function RelationControls({ person }: { person: Relation }) {
 }
 
 export function PersonHeader({ person, isMe }: { person: Relation; isMe: boolean }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { people } = strings;
   return (
     <View style={tw`gap-3`}>

@@ -2,7 +2,7 @@ import type { Person } from "@ski/shared";
 import { router } from "expo-router";
 import { useWindowDimensions, View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { Avatar } from "./Avatar";
 
 /** With less room than this for the name, what sits beside it moves to the next line. */
@@ -20,7 +20,7 @@ interface Props {
 
 /** A skier's face and name, which open their page. It fills the row that it is put in. */
 export function PersonLink({ person, detail = `@${person.username}`, size }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const flexBasis = LEAST_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable

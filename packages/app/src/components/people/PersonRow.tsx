@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { SendState } from "@/components/outbox/SendState";
 import { useUnsentAbout } from "@/queries/people";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { FollowButton } from "./buttons";
 import { PersonLink } from "./PersonLink";
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function PersonRow({ person, detail, children }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const unsent = useUnsentAbout(person.id);
   return (
     <View testID="person-row" style={tw`gap-2`}>

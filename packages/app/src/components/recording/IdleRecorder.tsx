@@ -3,7 +3,7 @@ import { Icon, Screen, Text, Touchable, type IconName } from "@/components/ui";
 import { startRecording } from "@/services/recording/actions";
 import { sportToRecord, useSettings } from "@/stores/settings";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { SimulationOffer } from "./Simulation";
 
 const { promises } = strings.recording;
@@ -14,7 +14,7 @@ const PROMISES: [IconName, string][] = [
 ];
 
 export function IdleRecorder() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const sport = useSettings(sportToRecord);
   return (
     <Screen>

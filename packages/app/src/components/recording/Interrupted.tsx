@@ -7,12 +7,12 @@ import { discardRecording, resumeRecording, stopRecording } from "@/services/rec
 import { useRecording } from "@/stores/recording";
 import * as strings from "@/strings";
 import { formatDayAndTime } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { useReadout } from "./LiveFigures";
 
 /** The three ways on for a recording that was reopened paused. */
 export function InterruptedActions({ onChoose }: { onChoose?: () => void }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const texts = strings.recording;
   const choose = (action: () => unknown) => () => {
     onChoose?.();

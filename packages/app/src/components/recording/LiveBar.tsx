@@ -6,7 +6,7 @@ import type { RecorderState } from "@/services/recording/createRecorder";
 import type { RecordingStatus } from "@/services/recording/recovery";
 import { useRecorder, useRecording } from "@/stores/recording";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { useReadout } from "./LiveFigures";
 
 /** The tabs have their bars one level down; the other two show the recording themselves. */
@@ -25,7 +25,7 @@ function problemOf({ recording, gps, isStorageFailing }: RecorderState): string 
 }
 
 function LiveBar({ status }: { status: RecordingStatus }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const texts = strings.recording;
   const problem = useRecorder(problemOf);
   const label = problem ?? texts.status[status];

@@ -4,7 +4,7 @@ import { Figure } from "@/components/ui";
 import { useRecorder } from "@/stores/recording";
 import * as strings from "@/strings";
 import { formatDuration, formatKm, formatPace } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const READOUTS = {
   time: (totals) => formatDuration(totals.elapsedSec),
@@ -29,7 +29,7 @@ function LiveFigure({ name, minWidth }: { name: Readout; minWidth: `${number}%` 
 
 /** The left column has room for hours, so that nothing moves as the session grows. */
 export function LiveFigures() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View style={tw`flex-row flex-wrap gap-x-2 gap-y-3`}>
       <LiveFigure name="time" minWidth="55%" />

@@ -15,7 +15,7 @@ import { createTraceFeed } from "@/services/recording/traceFeed";
 import { areaToDraw } from "@/services/trails/framing";
 import { useRecorder } from "@/stores/recording";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 function skierPosition({ totals }: RecorderState) {
   const fix = totals.lastAccepted ?? totals.lastHeard;
@@ -23,7 +23,7 @@ function skierPosition({ totals }: RecorderState) {
 }
 
 export function LiveMap({ mode }: { mode: Mode }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const map = useRef<TrailMapHandle>(null);
   const [feed] = useState(() => createTraceFeed(recorder.traceSince));
   const [follow, setFollow] = useState(true);

@@ -5,7 +5,7 @@ import { Button, Notice, Screen } from "@/components/ui";
 import { pauseRecording, resumeRecording, stopRecording } from "@/services/recording/actions";
 import type { Recording } from "@/services/recording/createRecorder";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { InterruptedActions } from "./Interrupted";
 import { LiveFigures } from "./LiveFigures";
 import { LiveMap } from "./LiveMap";
@@ -17,7 +17,7 @@ const MAX_FONT_SCALE_IN_A_ROW = 1.4;
 
 /** Far apart, so that a glove meant for one cannot land on the other. */
 function Controls({ isPaused }: { isPaused: boolean }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const texts = strings.recording;
   const isSideBySide = useWindowDimensions().fontScale <= MAX_FONT_SCALE_IN_A_ROW;
   const button = isSideBySide && tw`flex-1 flex-col gap-0 px-1`;
@@ -44,7 +44,7 @@ function Controls({ isPaused }: { isPaused: boolean }) {
 }
 
 export function LiveRecorder({ recording }: { recording: Recording }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { isInterrupted, status, sport } = recording;
   // The timer is on screen before the map starts to load.
   const hasMap = useDeferredValue(true, false);

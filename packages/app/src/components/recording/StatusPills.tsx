@@ -3,12 +3,12 @@ import { Pill } from "@/components/ui";
 import type { Recording } from "@/services/recording/createRecorder";
 import { useRecorder } from "@/stores/recording";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { GPS_TONES } from "./gpsTones";
 
 /** Laid over the top of the live map. */
 export function StatusPills({ recording }: { recording: Recording }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const gps = useRecorder((state) => state.gps);
   const { status, sport, isInterrupted } = recording;
   const isPaused = status === "paused";

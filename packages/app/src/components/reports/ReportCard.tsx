@@ -4,7 +4,7 @@ import { Card, IconButton, Pill, Text } from "@/components/ui";
 import type { ReportRow } from "@/services/reports/rows";
 import * as strings from "@/strings";
 import { formatAge } from "@/strings/format";
-import { useTheme, type ColorRole } from "@/theme";
+import { useLook, type ColorRole } from "@/theme";
 import type { Condition } from "./reportForm";
 
 const COLORS: Record<Condition, ColorRole> = {
@@ -27,7 +27,7 @@ interface Props extends ReportRow {
 }
 
 export function ReportCard({ report, isOwn, delivery, now, onFlag }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { reports } = strings;
   const { snowDepthCm, glide, comment } = report;
   const condition = report.rating ?? report.surface;

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Chips, FormField, Text } from "@/components/ui";
 import type { Observations } from "@/services/reports/createOwnReports";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import type { ReportFormValues } from "./reportForm";
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 
 /** The optional part of a report. Asphalt has no snow depth or glide. */
 export function ReportDetails({ control, mode }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { reports } = strings;
   const { field: glide } = useController({ control, name: "glide" });
   return (

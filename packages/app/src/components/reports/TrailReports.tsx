@@ -10,7 +10,7 @@ import { useNow } from "@/stores/clock";
 import { useConnection } from "@/stores/connection";
 import * as strings from "@/strings";
 import { formatAge } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { ReportCard } from "./ReportCard";
 
 /** Why the list may be incomplete: it has not loaded, or is a saved copy of some age. */
@@ -28,7 +28,7 @@ function Freshness({ query, now }: { query: UseInfiniteQueryResult<unknown>; now
 
 /** A trail's reports of the last 14 days. It grows with its content: put it in what scrolls. */
 export function TrailReports({ trail }: { trail: ReportedTrail }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const now = useNow();
   const { query, rows } = useTrailReports(trail, now);
   const [flaggedId, setFlaggedId] = useState<string | null>(null);

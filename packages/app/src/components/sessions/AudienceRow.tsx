@@ -3,11 +3,11 @@ import { View } from "react-native";
 import { Button, CheckRow, Icon, Sheet, Text, Touchable } from "@/components/ui";
 import type { Audience } from "@/stores/audience";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 /** Sits beside the Share button and names the new followers whom sharing lets in. */
 export function AudienceRow({ audience: { waiting, letIn, choose } }: { audience: Audience }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { sharing } = strings;
   const [isChoosing, setChoosing] = useState(false);
   if (waiting.length === 0) return null;

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Text } from "@/components/ui";
 import { formatKm, formatNumber } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const WIDTH = 300;
 const HEIGHT = 96;
@@ -13,7 +13,7 @@ const LEAST_RANGE_M = 20;
 
 /** Height over distance. `label` is what a screen reader hears instead. */
 export function ElevationChart({ points, label }: { points: ProfilePoint[]; label: string }) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useLook();
   const lengthM = points.at(-1)?.distanceM;
   if (!lengthM) return null;
   const heights = points.map(({ altM }) => altM);

@@ -7,13 +7,13 @@ import { historyRows, type HistoryRow, type Totals } from "@/services/sessions/h
 import { useOwnSessions } from "@/stores/sessions";
 import * as strings from "@/strings";
 import { formatKm, formatMonth } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { ImportButton } from "./ImportButton";
 import { PeriodTotals } from "./PeriodTotals";
 import { SessionRow } from "./SessionRow";
 
 function MonthHeading({ month, totals }: { month: number; totals: Totals }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2 pb-2 pt-5`}>
       <Text role="heading" variant="label" color="muted">
@@ -37,7 +37,7 @@ function lookForChanges() {
 }
 
 export function MySessionsScreen() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { emptyTitle, emptyBody, record } = strings.sessions;
   const sessions = useOwnSessions();
   const rows = useMemo(() => historyRows(sessions), [sessions]);

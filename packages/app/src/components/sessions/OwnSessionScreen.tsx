@@ -11,7 +11,7 @@ import { useOwnSession } from "@/stores/sessions";
 import { showError } from "@/stores/toast";
 import * as strings from "@/strings";
 import { formatDateAndTime } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { ManageSession } from "./ManageSession";
 import { PrivacyNote } from "./PrivacyNote";
 import { GapNotice, SplitsAndElevation, TraceOrWhyNot } from "./ReviewParts";
@@ -23,7 +23,7 @@ import { TraceThumbnail } from "./TraceThumbnail";
 import { ReactionsButton, ShareSavedButton } from "./VisibilityButtons";
 
 function Heading({ session }: { session: LocalSession }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { title, sport, startedAt, trim } = session;
   const facts = [
     strings.common.sports[sport],

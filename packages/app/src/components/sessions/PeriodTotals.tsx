@@ -5,12 +5,12 @@ import type { LocalSession } from "@/services/sessions/types";
 import { useNow } from "@/stores/clock";
 import * as strings from "@/strings";
 import { formatDuration, formatKm } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const CARD_WIDTH = 144;
 
 function PeriodCard({ label, period, testID }: { label: string; period: Period; testID: string }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { fontScale } = useWindowDimensions();
   const { count, distanceM, movingSec, bySport } = period;
   return (
@@ -38,7 +38,7 @@ function PeriodCard({ label, period, testID }: { label: string; period: Period; 
 }
 
 export function PeriodTotals({ sessions }: { sessions: LocalSession[] }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const now = useNow(10 * 60_000);
   const season = seasonOf(sessions, now);
   return (

@@ -11,7 +11,7 @@ import { useUser } from "@/stores/account";
 import { useAudience } from "@/stores/audience";
 import { showError, showToast } from "@/stores/toast";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { AudienceRow } from "./AudienceRow";
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function SaveButtons({ id, choices, canShare }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { sessions, sharing } = strings;
   const user = useUser();
   const audience = useAudience();

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Figure } from "@/components/ui";
 import * as strings from "@/strings";
 import { formatDuration, formatKm, formatNumber, formatPace } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 interface Props {
   session: {
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function SessionFigures({ session, compact }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { common, sessions } = strings;
   const { distanceM, movingSec, elapsedSec, ascentM } = session;
   const pace = paceOf(session);

@@ -2,11 +2,11 @@ import { boundsOf, trackLines, type Place } from "@ski/shared/track";
 import { useMemo } from "react";
 import { AppMap } from "@/components/map/AppMap";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 /** A finished track on a map that sits still inside a scrolling screen. */
 export function SessionMap({ track }: { track: Place[][] }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { trace, view } = useMemo(() => {
     const trace = trackLines(track);
     return { trace, view: { bounds: boundsOf(trace.flat()) } };

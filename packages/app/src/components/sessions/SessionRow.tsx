@@ -6,12 +6,12 @@ import { Text, Touchable } from "@/components/ui";
 import type { LocalSession } from "@/services/sessions/types";
 import * as strings from "@/strings";
 import { formatDayAndTime, formatDuration, formatKm, formatPace } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { SessionState } from "./SessionState";
 import { TraceThumbnail } from "./TraceThumbnail";
 
 export const SessionRow = memo(function SessionRow({ session }: { session: LocalSession }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { id, title, sport, startedAt, distanceM, movingSec, preview, trailNames } = session;
   const pace = paceOf(session);
   const figures = [

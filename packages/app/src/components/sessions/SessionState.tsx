@@ -4,7 +4,7 @@ import { Pill } from "@/components/ui";
 import type { LocalSession } from "@/services/sessions/types";
 import { useUnsent } from "@/stores/unsent";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 export const useUpload = (id: string) =>
   useUnsent("session", ({ sessionId }) => sessionId === id)[0];
@@ -20,7 +20,7 @@ function SyncPill({ session: { id, syncState } }: { session: LocalSession }) {
 
 /** Who can see a session, and whether the server has it. */
 export function SessionState({ session }: { session: LocalSession }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { sharing } = strings;
   return (
     <View style={tw`flex-row flex-wrap gap-1.5`}>

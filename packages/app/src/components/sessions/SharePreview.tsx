@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Card, CheckRow, Section, Text } from "@/components/ui";
 import type { Review } from "@/services/sessions/createReviewer";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { TraceThumbnail } from "./TraceThumbnail";
 
 interface Props {
@@ -21,7 +21,7 @@ export function SharePreview({
   showEnds,
   onShowEnds,
 }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { sharing } = strings;
   const preview = useMemo(() => previewOf(shared.track), [shared.track]);
   const line = showEnds ? sharing.endsShown : sharing.endsHidden;

@@ -3,13 +3,13 @@ import { View } from "react-native";
 import { Section, Text } from "@/components/ui";
 import * as strings from "@/strings";
 import { formatKm, formatPace } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const DIGITS = { fontVariant: ["tabular-nums" as const] };
 
 /** A bar for each kilometre: the faster, the longer. A remainder too short for a pace is left out. */
 export function SplitBars({ splits }: { splits: Split[] }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const rows = splits.flatMap((split, index) => {
     const pace = paceOf(split);
     const isWhole = split.distanceM === 1000;

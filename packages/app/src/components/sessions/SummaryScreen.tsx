@@ -13,7 +13,7 @@ import { useRecorder, useRecording } from "@/stores/recording";
 import { useSummaryDraft } from "@/stores/summaryDraft";
 import * as strings from "@/strings";
 import { formatDayAndTime } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { PrivacyNote } from "./PrivacyNote";
 import { GapNotice, SplitsAndElevation, TraceOrWhyNot } from "./ReviewParts";
 import { SaveButtons } from "./SaveButtons";
@@ -24,7 +24,7 @@ import { TitleAndSport, titleToSave } from "./TitleAndSport";
 import { TrimRows } from "./TrimRows";
 
 function Summary({ recording }: { recording: Recording }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { sessions } = strings;
   const isSignedIn = useUser() !== null;
   // The last fixes can arrive just after Stop.

@@ -2,7 +2,7 @@ import { LIMITS, sessionTitle, SPORTS, type Sport } from "@ski/shared";
 import { View } from "react-native";
 import { Chips, TextField } from "@/components/ui";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 /** The title to save: the fallback if the field is empty, and null if it breaks the rule. */
 export const titleToSave = (typed: string, fallback: string): string | null =>
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function TitleAndSport({ title, fallback, sport, onChange }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { sessions, common } = strings;
   return (
     <View style={tw`gap-3`}>

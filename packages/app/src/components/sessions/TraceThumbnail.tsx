@@ -4,7 +4,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Icon } from "@/components/ui";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const MARGIN = 0.12;
 const LINE = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
@@ -39,7 +39,7 @@ export const TraceThumbnail = memo(function TraceThumbnail({
   height = 64,
   width = height,
 }: Props) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useLook();
   const boxWidth = width === "fill" ? height * 2 : width;
   const lines = preview ? previewLines(preview) : [];
   const whole = behind ? previewLines(behind) : lines;

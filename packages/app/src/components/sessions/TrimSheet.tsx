@@ -6,7 +6,7 @@ import { Button, IconButton, Sheet, Text } from "@/components/ui";
 import type { Trim } from "@/services/sessions/types";
 import * as strings from "@/strings";
 import { formatTime } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { SessionFigures } from "./SessionFigures";
 import { TraceThumbnail } from "./TraceThumbnail";
 
@@ -29,7 +29,7 @@ interface EndProps {
 }
 
 function TrimEnd({ name, times, index, onMove }: EndProps) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useLook();
   const { sessions } = strings;
   const step = Math.ceil(times.length * STEP);
   return (

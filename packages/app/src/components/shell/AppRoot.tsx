@@ -9,7 +9,7 @@ import { RecoveryPrompt } from "@/components/recording/Interrupted";
 import { queryClient } from "@/queries/client";
 import { keepInStep, loadFromPhone } from "@/services/startup";
 import { useConfirmation } from "@/stores/confirmation";
-import { FONT_FILES, useTheme } from "@/theme";
+import { FONT_FILES, useLook } from "@/theme";
 import { ConfirmationHost } from "./ConfirmationHost";
 import { MainStack } from "./MainStack";
 import { ToastHost } from "./ToastHost";
@@ -25,7 +25,7 @@ function useStartup(): boolean {
 }
 
 export function AppRoot() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   // A browser redraws text when a font arrives; a phone does not.
   const canDrawText = fontsLoaded || fontError !== null || Platform.OS === "web";

@@ -3,11 +3,11 @@ import { BackHandler, Keyboard, Platform, ScrollView, View } from "react-native"
 import { Button, Card, Text } from "@/components/ui";
 import { useConfirmation } from "@/stores/confirmation";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 /** An overlay rather than a Modal, because iOS cannot open one Modal while another closes. */
 export function ConfirmationHost() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const question = useConfirmation((state) => state.open);
 
   useEffect(() => {

@@ -5,13 +5,13 @@ import { useSignInExpired } from "@/stores/account";
 import { useConnection } from "@/stores/connection";
 import { useAllUnsent } from "@/stores/unsent";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 export const CONNECTION_STATE_WIDTH = 124;
 
 /** The header's right corner. It opens the list of unsent changes. */
 export function ConnectionState() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const isOnline = useConnection((state) => state.isOnline);
   const isExpired = useSignInExpired();
   const unsent = useAllUnsent();

@@ -2,10 +2,10 @@ import type { ErrorBoundaryProps } from "expo-router";
 import { View } from "react-native";
 import { Button, EmptyState } from "@/components/ui";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { common } = strings;
   return (
     <View style={tw`flex-1 bg-page`}>

@@ -2,12 +2,12 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { withLiveBar } from "@/components/recording/LiveBar";
 import { IconButton } from "@/components/ui";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { goBack } from "./navigation";
 import { useHeaderOptions } from "./useHeaderOptions";
 
 function useNavigationTheme() {
-  const { scheme, colors } = useTheme();
+  const { scheme, colors } = useLook();
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;
   const { brand: primary, page, ink: text, line: border } = colors;
   return {

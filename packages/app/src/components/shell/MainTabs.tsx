@@ -5,7 +5,7 @@ import { UnreadDot } from "@/components/feed/UnreadDot";
 import { Icon, type IconName } from "@/components/ui";
 import { useHasUnreadActivity } from "@/queries/activity";
 import * as strings from "@/strings";
-import { FONT, useTheme } from "@/theme";
+import { FONT, useLook } from "@/theme";
 import { useHeaderOptions } from "./useHeaderOptions";
 
 const BAR_HEIGHT = 60;
@@ -31,7 +31,7 @@ function tabOptions(title: string, icon: IconName, hasNews = false) {
 }
 
 export function MainTabs() {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const { bottom } = useSafeAreaInsets();
   const hasUnread = useHasUnreadActivity();
   const { tabs } = strings.common;

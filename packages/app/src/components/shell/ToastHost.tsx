@@ -3,14 +3,14 @@ import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, Text } from "@/components/ui";
 import { useToast } from "@/stores/toast";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const SHOWN_MS = 3500;
 const ERROR_SHOWN_MS = 7000;
 const CLEAR_OF_TAB_BAR = 88;
 
 export function ToastHost() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { bottom } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
 

@@ -1,13 +1,13 @@
 import { useWindowDimensions } from "react-native";
 import { Text } from "@/components/ui";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { CONNECTION_STATE_WIDTH, ConnectionState } from "./ConnectionState";
 
 const BACK_BUTTON_WIDTH = 56;
 
 /** The header that tabs and stacked screens share. A long title gives way to its neighbours. */
 export function useHeaderOptions() {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   const maxWidth = useWindowDimensions().width - BACK_BUTTON_WIDTH - CONNECTION_STATE_WIDTH;
   return {
     headerTitle: ({ children }: { children: string }) =>

@@ -1,12 +1,12 @@
 import { TRAIL_CASING, TRAIL_LINES, type TrailTone } from "@ski/map";
 import Svg, { Path } from "react-native-svg";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const STROKE = "M4 5H32";
 
 /** A piece of trail line as the map draws it. Words always go with it. */
 export function LineSwatch({ tone }: { tone: TrailTone }) {
-  const casing = TRAIL_CASING[useTheme().scheme];
+  const casing = TRAIL_CASING[useLook().scheme];
   const { colour, width, dash } = TRAIL_LINES[tone];
   return (
     <Svg width={36} height={10} aria-hidden>

@@ -1,5 +1,5 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from "react-native";
-import { useTheme, type ColorRole } from "@/theme";
+import { useLook, type ColorRole } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function Button({ label, variant = "primary", size = "regular", icon, ...props }: Props) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useLook();
   const { ground, text } = VARIANTS[variant];
   const isGlove = size === "glove";
   return (

@@ -1,8 +1,8 @@
 import { View, type ViewProps } from "react-native";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 export function Card({ style, ...rest }: ViewProps) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View style={[tw`gap-3 rounded-card border border-line bg-surface p-3`, style]} {...rest} />
   );

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 
@@ -13,7 +13,7 @@ interface Props {
 
 /** The whole row toggles: the platform's own controls are too small for gloves. */
 export function CheckRow({ checked, onChange, kind = "checkbox", ...texts }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const mark =
     kind === "checkbox" ? (
       <Icon

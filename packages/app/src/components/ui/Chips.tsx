@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -16,7 +16,7 @@ interface Props<Value extends string> {
 
 /** One choice out of a few. */
 export function Chips<Value extends string>({ options, labels, value, ...props }: Props<Value>) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View role="radiogroup" aria-label={props.label} style={tw`flex-row flex-wrap gap-2`}>
       {options.map((option) => (

@@ -1,7 +1,7 @@
 import { useState, type ComponentProps } from "react";
 import { View } from "react-native";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { Button } from "./Button";
 import { Notice } from "./Notice";
 import { Sheet } from "./Sheet";
@@ -12,7 +12,7 @@ interface Props extends ComponentProps<typeof Sheet> {
 
 /** A sheet that asks before it closes on typed text. It asks in its footer, as it covers dialogs. */
 export function DraftSheet({ hasTypedText, onClose, footer, ...rest }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { draft } = strings;
   const [isAsking, setAsking] = useState(false);
   const question = (

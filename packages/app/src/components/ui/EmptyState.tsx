@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, body, children }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View style={tw`grow items-center justify-center gap-3 px-6 py-8`}>
       <View style={tw`h-18 w-18 items-center justify-center rounded-full bg-brandTint`}>

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { Text } from "./Text";
 
 interface Props {
@@ -15,7 +15,7 @@ const VALUE_VARIANTS = { live: "liveFigure", regular: "figure", compact: "headin
 
 /** A labelled number. Put several in a wrapping row. */
 export function Figure({ label, value, unit, size = "regular", testID }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View accessible style={tw`max-w-full grow`}>
       <Text variant="label" color="muted">

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { useTheme, type ColorRole } from "@/theme";
+import { useLook, type ColorRole } from "@/theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -11,6 +11,6 @@ interface Props {
 
 /** Decorative: whatever holds an icon carries the label. */
 export function Icon({ name, size = 22, color = "ink" }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }

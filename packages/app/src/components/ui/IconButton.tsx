@@ -1,4 +1,4 @@
-import { useTheme, type ColorRole } from "@/theme";
+import { useLook, type ColorRole } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function IconButton({ icon, label, color, floating, ...rest }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <Touchable
       aria-label={label}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View, type PressableProps } from "react-native";
-import { useTheme, type ColorRole } from "@/theme";
+import { useLook, type ColorRole } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -19,7 +19,7 @@ interface Props extends Pick<
 }
 
 export function ListRow({ title, detail, icon, color, trailing, ...rest }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <Touchable style={tw`min-h-13 flex-row items-center gap-3 py-2`} {...rest}>
       {icon && <Icon name={icon} color={color ?? "muted"} />}

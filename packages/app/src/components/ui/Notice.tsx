@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { TONES, useTheme, type Tone } from "@/theme";
+import { TONES, useLook, type Tone } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function Notice({ text, tone = "neutral", icon = ICONS[tone], children }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const colors = TONES[tone];
   return (
     <View

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from
 import { FlatList, RefreshControl, View, type FlatListProps } from "react-native";
 import * as strings from "@/strings";
 import { explainError } from "@/strings/errors";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { Button } from "./Button";
 import { Notice } from "./Notice";
 import { QueryStatus } from "./QueryStatus";
@@ -74,7 +74,7 @@ export function NextPage({ query, moreLabel }: { query: PagedQuery; moreLabel?: 
 /** A virtualised list over an infinite query. Put it in a `Screen` that does not scroll. */
 export function PagedList<Item extends { id: string }>(props: Props<Item>) {
   const { query, items, renderItem, header, empty, footer, moreLabel, onRefresh, ...rest } = props;
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useLook();
   const [isPulled, setPulled] = useState(false);
 
   function refresh() {

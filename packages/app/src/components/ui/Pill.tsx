@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { TONES, useTheme, type Tone } from "@/theme";
+import { TONES, useLook, type Tone } from "@/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function Pill({ label, tone = "neutral", icon }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { ground, text } = TONES[tone];
   return (
     <View

@@ -2,7 +2,7 @@ import { Stack, useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { KeyboardSafe } from "./KeyboardSafe";
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function Screen({ title, scroll = true, footer, children }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { bottom } = useSafeAreaInsets();
   const isAboveTabBar = useNavigation().getState()?.type === "tab";
   return (

@@ -3,7 +3,7 @@ import { Modal, Pressable, ScrollView, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { IconButton } from "./IconButton";
 import { KeyboardSafe } from "./KeyboardSafe";
 import { Text } from "./Text";
@@ -21,7 +21,7 @@ interface Props {
 
 /** A bottom sheet, open while it is rendered. It covers toasts and dialogs: close it first. */
 export function Sheet({ title, onClose, footer, children }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { top, bottom } = useSafeAreaInsets();
   const swipeDown = Gesture.Pan()
     .runOnJS(true)

@@ -1,9 +1,9 @@
 import { ActivityIndicator } from "react-native";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 export function Spinner() {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useLook();
   return (
     <ActivityIndicator
       size="large"

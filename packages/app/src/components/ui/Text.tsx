@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps } from "react-native";
-import { TYPE_SCALE, useTheme, type ColorRole } from "@/theme";
+import { TYPE_SCALE, useLook, type ColorRole } from "@/theme";
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE_SCALE;
@@ -7,6 +7,6 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = "body", color = "ink", style, ...rest }: Props) {
-  const { colors } = useTheme();
+  const { colors } = useLook();
   return <NativeText style={[TYPE_SCALE[variant], { color: colors[color] }, style]} {...rest} />;
 }

@@ -1,6 +1,6 @@
 import type { Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
-import { FONT, useTheme } from "@/theme";
+import { FONT, useLook } from "@/theme";
 import { Text } from "./Text";
 
 export interface TextFieldProps extends TextInputProps {
@@ -13,7 +13,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, hideLabel, hint, error, style, ...rest }: TextFieldProps) {
-  const { tw, colors } = useTheme();
+  const { tw, colors } = useLook();
   const note = error ?? hint;
   return (
     <View style={tw`gap-1`}>

@@ -5,12 +5,12 @@ import { toneOf } from "@/services/trails/grooming";
 import { useNow } from "@/stores/clock";
 import * as strings from "@/strings";
 import { formatDayAndTime } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { LineSwatch } from "../LineSwatch";
 import { groomingText } from "../wording";
 
 export function LastGrooming({ trailId }: { trailId: string }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const grooming = useGrooming(trailId);
   const now = useNow();
   return (

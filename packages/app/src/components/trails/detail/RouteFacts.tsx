@@ -5,7 +5,7 @@ import { Card, Figure, Notice, Section, Text } from "@/components/ui";
 import { steepestDescent } from "@/services/trails/routes";
 import * as strings from "@/strings";
 import { formatNumber } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 export function Gradient({ profile }: { profile: number[] }) {
   const { trails } = strings;
@@ -46,7 +46,7 @@ function crossingsText({ geometry, crossings }: Trail): string {
 }
 
 export function CrossingsAndWidth({ route }: { route: Trail }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { trails } = strings;
   const width = route.widthM === null ? trails.unknown : `${formatNumber(route.widthM, 1)} m`;
   return (

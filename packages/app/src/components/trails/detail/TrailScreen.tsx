@@ -11,13 +11,13 @@ import { trailPlace } from "@/services/trails";
 import { useSettings } from "@/stores/settings";
 import * as strings from "@/strings";
 import { formatKm } from "@/strings/format";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { SavedAge } from "../SavedAge";
 import { LastGrooming } from "./LastGrooming";
 import { CrossingsAndWidth, Gradient } from "./RouteFacts";
 
 function Overview({ trail }: { trail: Trail }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { savedAt } = useLatestGrooming();
   const { trails } = strings;
   return (

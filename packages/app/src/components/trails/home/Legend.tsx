@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, Text } from "@/components/ui";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { LineSwatch } from "../LineSwatch";
 
 const TONES = { ski: ["fresh", "recent", "stale"], rollerski: ["rollerski"] } as const;
 
 function Entry({ label, children }: { label: string; children: ReactNode }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View style={tw`items-center gap-0.5`}>
       <View style={tw`h-4 justify-center`}>{children}</View>
@@ -21,7 +21,7 @@ function Entry({ label, children }: { label: string; children: ReactNode }) {
 }
 
 export function Legend({ mode }: { mode: Mode }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const { trails } = strings;
   return (
     <View

@@ -5,7 +5,7 @@ import { Icon, IconButton, Text, Touchable, type IconName } from "@/components/u
 import { useSettings } from "@/stores/settings";
 import { chooseFacility } from "@/stores/trailMap";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 const FLOATING = "rounded-full border border-line bg-surface shadow-md";
 const MODE_ICONS: Record<Mode, IconName> = { ski: "snow-outline", rollerski: "sunny-outline" };
@@ -18,7 +18,7 @@ function switchMode(mode: Mode) {
 }
 
 function ModeToggle({ mode }: { mode: Mode }) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View
       role="radiogroup"
@@ -63,7 +63,7 @@ interface Props {
 }
 
 export function MapControls({ mode, isLocating, onLocate }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <>
       <View style={tw`flex-row gap-2`}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Text } from "@/components/ui";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 
 interface Props {
   title: string;
@@ -15,7 +15,7 @@ interface Props {
 
 /** A card under the map. It takes room from the map rather than covering it. */
 export function MapPanel({ title, detail, action, maxHeight, children }: Props) {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <View
       role="region"

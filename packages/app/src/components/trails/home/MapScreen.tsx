@@ -14,7 +14,7 @@ import { useSettings } from "@/stores/settings";
 import { showError, showProblem } from "@/stores/toast";
 import { useChosenFacility, useLastView } from "@/stores/trailMap";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { CopyStatus } from "./CopyStatus";
 import { FacilityPanel } from "./FacilityPanel";
 import { Legend } from "./Legend";
@@ -33,7 +33,7 @@ function lastView(): MapView | null {
 }
 
 function RecordButton() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   return (
     <Touchable
       aria-label={strings.trails.record}
@@ -54,7 +54,7 @@ function UnderMap({ moveMap }: { moveMap: (view: MapView) => void }) {
 }
 
 export function MapScreen() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const map = useRef<TrailMapHandle>(null);
   const moveMap = useCallback((view: MapView) => map.current?.moveTo(view), []);
   const [openingView] = useState(lastView);

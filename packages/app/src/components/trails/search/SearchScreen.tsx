@@ -7,7 +7,7 @@ import { catalogue } from "@/services/trails";
 import { chooseFacility, rememberSearch } from "@/stores/trailMap";
 import { useSettings } from "@/stores/settings";
 import * as strings from "@/strings";
-import { useTheme } from "@/theme";
+import { useLook } from "@/theme";
 import { FoundFacilities } from "./FoundFacilities";
 
 function RecentSearches({ onChoose }: { onChoose: (text: string) => void }) {
@@ -28,7 +28,7 @@ function RecentSearches({ onChoose }: { onChoose: (text: string) => void }) {
 }
 
 export function SearchScreen() {
-  const { tw } = useTheme();
+  const { tw } = useLook();
   const [text, setText] = useState("");
   const isEmpty = text.trim() === "";
 
