@@ -22,7 +22,7 @@ export function IdleRecorder() {
         <View style={tw`rounded-full bg-brandTint p-4`}>
           <Touchable
             aria-label={strings.recording.startSpoken}
-            onPress={() => void startRecording()}
+            onPress={() => void startRecording({ isOnRecordTab: true })}
             style={tw`h-48 w-48 items-center justify-center gap-1 rounded-full bg-brand`}
           >
             <Icon name="play" size={56} color="onBrand" />

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, Text, Touchable, type IconName } from "@/components/ui";
@@ -59,11 +60,15 @@ function LiveBar({ status }: { status: RecordingStatus }) {
   );
 }
 
+/** A screen behind another keeps its layout, without drawing a bar that ticks every second. */
+const ROOM_FOR_BAR = { height: 48 };
+
 function UnderLiveBar({ children }: { children: ReactNode }) {
   const status = useRecording()?.status;
+  const isFocused = useIsFocused();
   return (
     <View style={{ flex: 1 }}>
-      {status && <LiveBar status={status} />}
+      {status && (isFocused ? <LiveBar status={status} /> : <View style={ROOM_FOR_BAR} />)}
       {children}
     </View>
   );

@@ -1,5 +1,5 @@
 import { modeOfSport } from "@ski/shared";
-import { useDeferredValue } from "react";
+import { useEffect, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button, Notice, Screen } from "@/components/ui";
 import { pauseRecording, resumeRecording, stopRecording } from "@/services/recording/actions";
@@ -43,11 +43,22 @@ function Controls({ isPaused }: { isPaused: boolean }) {
   );
 }
 
+/** Lets the timer reach the screen before the map starts to load. */
+function useHasPainted(): boolean {
+  const [hasPainted, setPainted] = useState(false);
+  useEffect(() => {
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => setPainted(true));
+    });
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return hasPainted;
+}
+
 export function LiveRecorder({ recording }: { recording: Recording }) {
   const { tw } = useLook();
   const { isInterrupted, status, sport } = recording;
-  // The timer is on screen before the map starts to load.
-  const hasMap = useDeferredValue(true, false);
+  const hasMap = useHasPainted();
   return (
     <Screen
       scroll={false}

@@ -30,7 +30,7 @@ async function obtainLocation(): Promise<boolean> {
 let isStarting = false;
 
 /** The one tap. With a recording open already, it only goes there. */
-export async function startRecording(): Promise<void> {
+export async function startRecording({ isOnRecordTab = false } = {}): Promise<void> {
   if (recorder.opened()) return showRecordTab();
   if (isStarting) return;
   isStarting = true;
@@ -38,7 +38,8 @@ export async function startRecording(): Promise<void> {
     if (!(await obtainLocation())) return;
     void recorder.start(sportToRecord());
     hapticTick();
-    showRecordTab();
+    // Even going nowhere renders every navigator again, which the timer would wait for.
+    if (!isOnRecordTab) showRecordTab();
   } catch (error) {
     showError(error);
   } finally {
