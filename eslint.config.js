@@ -36,7 +36,25 @@ const otherPackages = (name) => ({
 
 const restrictImports = (...patterns) => ({ "no-restricted-imports": ["error", { patterns }] });
 
-const missingInHermes = "Hermes lacks this, although Node and browsers have it.";
+const missingInHermes = "Phones cannot be relied on to have this, although Bun and browsers do.";
+
+const UNSAFE_METHODS = [
+  "toSorted",
+  "toSpliced",
+  "withResolvers",
+  "fromAsync",
+  "throwIfAborted",
+  "toBase64",
+  "fromBase64",
+  "intersection",
+  "difference",
+  "isSubsetOf",
+];
+
+/** Such as `map.values().filter(...)`, but not `Object.values(x).filter(...)`. */
+const ITERATOR_HELPER =
+  "MemberExpression[property.name=/^(map|filter|flatMap|reduce|some|every|find|forEach|take|drop|toArray)$/]" +
+  " > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]";
 
 export default defineConfig(
   globalIgnores(["**/dist", "**/.expo", "packages/app/{android,ios}", "test-results", ".data"]),
@@ -75,9 +93,17 @@ export default defineConfig(
         ...["RelativeTimeFormat", "PluralRules", "ListFormat", "Segmenter", "DisplayNames"].map(
           (property) => ({ object: "Intl", property, message: missingInHermes }),
         ),
-        ...["toSorted", "toSpliced"].map((property) => ({ property, message: missingInHermes })),
+        ...UNSAFE_METHODS.map((property) => ({ property, message: missingInHermes })),
         { object: "Object", property: "groupBy", message: missingInHermes },
         { object: "Map", property: "groupBy", message: missingInHermes },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        { selector: ITERATOR_HELPER, message: missingInHermes },
+        {
+          selector: `JSXOpeningElement[name.name=/^(ActivityIndicator|Slider)$/] > JSXAttribute[name.name="aria-label"]`,
+          message: "Phones ignore aria-label on this component. Use accessibilityLabel.",
+        },
       ],
       "no-restricted-globals": [
         "error",

@@ -48,6 +48,12 @@ const config: ExpoConfig = {
       "expo-location",
       {
         locationWhenInUsePermission: WHY_LOCATION.en,
+        // Never shown, but the App Store refuses a build without them, or with vague ones.
+        locationAlwaysAndWhenInUsePermission: WHY_LOCATION.en,
+        locationAlwaysPermission: WHY_LOCATION.en,
+        motionUsagePermission: "The app does not read your motion activity, and never asks for it.",
+        // The status bar draws only an icon's outline, and the launcher's is a filled shape.
+        androidForegroundServiceIcon: "./assets/icon-status.png",
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },

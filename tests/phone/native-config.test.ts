@@ -55,6 +55,7 @@ test("iOS records in the background, says why, and requires HTTPS", () => {
   expect(infoPlist.NSFaceIDUsageDescription).toBeUndefined();
   // The location library links the motion framework, so the App Store wants this text.
   expect(infoPlist.NSMotionUsageDescription).toBeString();
+  expect(JSON.stringify(infoPlist)).not.toContain("Allow $(PRODUCT_NAME)");
 });
 
 test("iOS lets fixes be written while the phone is locked", () => {

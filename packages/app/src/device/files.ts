@@ -1,29 +1,24 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { appendTo, overwrite, textOf } from "./fileContent";
 import type { FileStore } from "./types";
 
 const root = () => new Directory(Paths.document, "data");
 const fileAt = (path: string) => new File(root(), path);
 
-function writable(path: string): File {
-  const file = fileAt(path);
-  if (!file.exists) file.create({ intermediates: true });
-  return file;
-}
-
 export const files: FileStore = {
   async readText(path) {
     const file = fileAt(path);
-    return file.exists ? file.text() : null;
+    return file.exists ? textOf(file) : null;
   },
   async readBytes(path) {
     const file = fileAt(path);
     return file.exists ? file.bytes() : null;
   },
   async write(path, content) {
-    writable(path).write(content);
+    overwrite(fileAt(path), content);
   },
   async append(path, text) {
-    writable(path).write(text, { append: true });
+    appendTo(fileAt(path), text);
   },
   async remove(path) {
     const file = fileAt(path);

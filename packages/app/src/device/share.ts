@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { appendTo } from "./fileContent";
 import type { FileToShare } from "./types";
 
 const exportFolder = () => new Directory(Paths.cache, "exports");
@@ -8,7 +9,7 @@ const exportFolder = () => new Directory(Paths.cache, "exports");
 export async function shareFile({ name, mimeType, text }: FileToShare): Promise<void> {
   const file = new File(exportFolder(), name);
   file.create({ intermediates: true, overwrite: true });
-  for (const piece of typeof text === "string" ? [text] : text) file.write(piece, { append: true });
+  for (const piece of typeof text === "string" ? [text] : text) appendTo(file, piece);
   await shareAsync(file.uri, { mimeType });
 }
 

@@ -76,6 +76,18 @@ test("updates are asked for every second, with no pausing, in a foreground servi
   ]);
 });
 
+test.each(["isOnScreen", "isSwitchedOn"])(
+  "a start that the phone refuses is tried again: %s is false",
+  async (condition) => {
+    gps[condition] = false;
+    const recorder = await launchAndStart();
+    gps[condition] = true;
+    await recorder.checkUp();
+    await deliverFixes(ski(3));
+    expect(storedFixes()).toHaveLength(3);
+  },
+);
+
 test("fired with no screen loaded, it has stored the fixes when it returns", async () => {
   await launchAndStart();
   for (const stored of [10, 20, 30]) {

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Modal } from "react-native";
-import { keyValue } from "@/device/keyValue";
 import { api, credentials } from "@/services/api";
 import { outbox } from "@/services/outbox";
 import { useConnection } from "@/stores/connection";
 import { renderApp } from "../support/renderApp";
+import { failNextOutboxWrite } from "../support/storage";
 import { wipePhone } from "../trails/standIns";
 
 async function press(name, role = "button") {
@@ -56,7 +56,7 @@ test("the system's back asks before it drops a comment, and a failed save keeps 
   goBack();
   await press("Keep editing");
 
-  jest.spyOn(keyValue, "set").mockRejectedValueOnce(new Error("The disk is full"));
+  failNextOutboxWrite();
   await press("Save");
   await screen.findByText(/Check that it has free storage/);
   expect(screen.getByLabelText("Comment")).toHaveDisplayValue("By the bridge");
@@ -85,7 +85,7 @@ test("a groomer's log starts with the facility's ski trails, and is timed when i
   await press("15 min earlier");
   await press("Set to now");
   const tappedAt = Date.now();
-  jest.spyOn(keyValue, "set").mockRejectedValueOnce(new Error("The disk is full"));
+  failNextOutboxWrite();
   await press("Save");
   await screen.findByText(/Check that it has free storage/);
   await press("Save");

@@ -14,10 +14,10 @@ const press = async (name) => fireEvent.press(await screen.findByRole("button", 
 
 test("a picked GPX file becomes a session, and goes out again through the share sheet", async () => {
   const copy = new File(Paths.cache, "picked.gpx");
-  copy.create();
-  copy.write(
-    writeGpx({ title: "Watch", sport: "skate", track: [outing([{ sec: 500, kmh: 14.4 }]).fixes] }),
-  );
+  const track = [outing([{ sec: 500, kmh: 14.4 }]).fixes];
+  // As older devices save it, which iOS will not read as text.
+  const inLatin1 = Buffer.from(writeGpx({ title: "Sälen", sport: "skate", track }), "latin1");
+  disk.files.set(copy.uri, inLatin1);
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: copy.uri }] });
 
   await renderApp("/sessions");
@@ -34,6 +34,7 @@ test("a picked GPX file becomes a session, and goes out again through the share 
   expect(summariseTrack(readGpx(await new File(uri).text()).track).distanceM).toBeCloseTo(2000, -1);
 
   await press("Trim start or end");
+  expect(screen.getByLabelText("End")).toHaveProp("accessibilityLabel", "End");
   await press("Move end earlier");
   await press("Apply trim");
   await screen.findByText("Undo trim");

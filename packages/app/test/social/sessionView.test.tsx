@@ -8,6 +8,7 @@ import { loadStoredStates } from "@/stores/storedState";
 import appConfig from "../../app.config";
 import storedDrafts from "../fixtures/comment-drafts-1.json";
 import { renderApp } from "../support/renderApp";
+import { failNextOutboxWrite } from "../support/storage";
 import {
   allLoaded,
   allSent,
@@ -92,12 +93,11 @@ test("a thread that was loading neither drops a new comment nor brings back a de
 test("a comment that cannot be stored returns to the composer, with the reason", async () => {
   await openSession();
   fireEvent.changeText(composer(), "Keep me");
-  const store = jest.spyOn(keyValue, "set").mockRejectedValueOnce(new Error("Disk full"));
+  failNextOutboxWrite();
   send();
   expect(await screen.findByText(/Check that it has free storage/)).toBeOnTheScreen();
   expect(composer()).toHaveDisplayValue("Keep me");
   expect(screen.queryByTestId("comment")).toBeNull();
-  store.mockRestore();
 });
 
 test("a follower who was removed loses the session on the next refresh", async () => {

@@ -1,16 +1,20 @@
 // A stand-in for the parts of expo-file-system that the app uses, as strict as the real one.
-import { Buffer } from "node:buffer";
+import { Buffer, isUtf8 } from "node:buffer";
 
-export const disk = { files: new Map<string, Buffer>(), isFull: false };
+export const disk = { files: new Map<string, Buffer>(), isFull: false, openForWriting: 0 };
 
 export const Paths = { document: "file:///documents", cache: "file:///cache" };
 
-export const FileMode = { ReadOnly: "r" };
+export const FileMode = { ReadOnly: "r", Append: "wa", Truncate: "wt" };
+
+const isIos = () => jest.requireActual("react-native").Platform.OS === "ios";
 
 class Entry {
   uri: string;
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join("/");
+    // Android parses the address as a java.net.URI, and Expo does not escape these.
+    if (/[[\]|^]/.test(this.uri)) throw new Error(`Illegal character in path: ${this.uri}`);
   }
   get name() {
     return this.uri.split("/").at(-1);
@@ -32,14 +36,22 @@ export class File extends Entry {
     if (this.exists && !overwrite) throw new Error(`Already exists: ${this.uri}`);
     disk.files.set(this.uri, Buffer.alloc(0));
   }
-  write(content, { append = false } = {}) {
-    if (disk.isFull) throw new Error("ENOSPC (No space left on device)");
-    const before = this.content();
-    disk.files.set(this.uri, Buffer.concat([...(append ? [before] : []), Buffer.from(content)]));
+  // There is no `write`: on a full disk the real one does not always throw.
+  private writer() {
+    disk.openForWriting++;
+    return {
+      writeBytes: (bytes) => {
+        if (!ArrayBuffer.isView(bytes)) throw new Error("Cannot convert to Uint8Array");
+        if (disk.isFull) throw new Error("ENOSPC (No space left on device)");
+        disk.files.set(this.uri, Buffer.concat([this.content(), bytes]));
+      },
+      close: () => void disk.openForWriting--,
+    };
   }
   open(mode) {
-    if (mode !== FileMode.ReadOnly) throw new Error("The app's bundle cannot be written to");
     const content = this.content();
+    if (mode === FileMode.Truncate) disk.files.set(this.uri, Buffer.alloc(0));
+    if (mode !== FileMode.ReadOnly) return this.writer();
     return {
       offset: 0,
       readBytes(length) {
@@ -48,6 +60,7 @@ export class File extends Entry {
     };
   }
   async text() {
+    if (isIos() && !isUtf8(this.content())) throw new Error("The text encoding is unknown");
     return this.content().toString();
   }
   async bytes() {
@@ -67,9 +80,10 @@ export class Directory extends Entry {
     return this.inside().length > 0;
   }
   list() {
+    if (!this.exists) throw new Error(`No such folder: ${this.uri}`);
     return this.inside().map((uri) => new File(uri));
   }
   delete() {
-    for (const uri of this.inside()) disk.files.delete(uri);
+    for (const { uri } of this.list()) disk.files.delete(uri);
   }
 }

@@ -7,6 +7,8 @@ const AT_INSTALL = {
   answer: "granted",
   isPrecise: true,
   isSwitchedOn: true,
+  /** Android starts a foreground service only for an app that is on screen. */
+  isOnScreen: true,
   /** Where the phone is, as `{ lat, lon }`, for one-off positions and watchers. */
   place: null,
 };
@@ -34,8 +36,10 @@ export async function fireTask(body) {
 
 export const deliverFixes = (fixes) => fireTask({ data: { locations: fixes.map(readingOf) } });
 
+const system = () => jest.requireActual("react-native").Platform.OS;
+
 function permission() {
-  const { OS } = jest.requireActual("react-native").Platform;
+  const OS = system();
   const accuracies = OS === "ios" ? ["reduced", "full"] : ["coarse", "fine"];
   return {
     status: gps.permission,
@@ -74,6 +78,8 @@ export const location = {
   hasStartedLocationUpdatesAsync: async (name) => gps.registered.has(name),
   async startLocationUpdatesAsync(name, options) {
     requirePermission();
+    if (system() === "ios" && !gps.isSwitchedOn) throw new Error("Location services are disabled");
+    if (system() === "android" && !gps.isOnScreen) throw new Error("The app is in the background");
     gps.registered.set(name, options);
   },
   async stopLocationUpdatesAsync(name) {

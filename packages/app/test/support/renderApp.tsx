@@ -5,7 +5,10 @@ import { getMockContext } from "expo-router/testing-library";
 
 configure({ asyncUtilTimeout: 20_000 });
 
-/** Opens the whole app at a route. Not `renderRouter`: its fake timers starve a real server. */
+/**
+ * Opens the whole app at a route, or for null at the link that the phone launched it with.
+ * Not `renderRouter`: its fake timers starve a real server.
+ */
 export async function renderApp(location = "/") {
   process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
   // Replies and timers arrive when they will, outside any act(); tests wait for what they show.

@@ -7,6 +7,10 @@ process.env.EXPO_PUBLIC_API_URL = process.env.TEST_SERVER_ORIGIN;
 const nodeFetch = runInThisContext("fetch");
 globalThis.fetch = jest.fn((url, init) => nodeFetch(url, { ...init, signal: undefined }));
 
+// As in the bundle, where metro.config.js leaves it out.
+jest.mock("react-native-reanimated", () => ({}));
+jest.mock("react-native-reanimated/mock", () => ({}));
+
 jest.mock("expo-file-system", () => jest.requireActual("./fileSystem"));
 
 jest.mock("@react-native-async-storage/async-storage", () =>

@@ -64,7 +64,9 @@ export function AccountScreen() {
           detail={privacy.exportDetail}
           disabled={isExporting}
           trailing={
-            isExporting && <ActivityIndicator color={colors.brand} aria-label={common.loading} />
+            isExporting && (
+              <ActivityIndicator color={colors.brand} accessibilityLabel={common.loading} />
+            )
           }
           onPress={startExport}
         />

@@ -42,7 +42,7 @@ function TrimEnd({ name, times, index, onMove }: EndProps) {
           onPress={() => onMove(index - step)}
         />
         <Slider
-          aria-label={name}
+          accessibilityLabel={name}
           aria-valuenow={index}
           style={tw`h-12 flex-1`}
           value={index}

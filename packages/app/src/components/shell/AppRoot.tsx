@@ -1,6 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
+import { SplashScreen } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { Platform, View } from "react-native";
@@ -13,6 +14,9 @@ import { FONT_FILES, useLook } from "@/theme";
 import { ConfirmationHost } from "./ConfirmationHost";
 import { MainStack } from "./MainStack";
 import { ToastHost } from "./ToastHost";
+
+// The router would lift it at once, and show an empty page until the phone's data is read.
+void SplashScreen.preventAutoHideAsync();
 
 /** True once the phone's data is read. A failure is thrown to the error screen, which retries. */
 function useStartup(): boolean {
@@ -29,12 +33,13 @@ export function AppRoot() {
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   // A browser redraws text when a font arrives; a phone does not.
   const canDrawText = fontsLoaded || fontError !== null || Platform.OS === "web";
-  const isLoaded = useStartup();
+  const isReady = useStartup() && canDrawText;
+  useEffect(() => void (isReady && SplashScreen.hide()), [isReady]);
   const isAsking = useConfirmation((state) => state.open !== null);
   return (
     <GestureHandlerRootView style={tw`flex-1 bg-page`}>
       <StatusBar style="auto" />
-      {isLoaded && canDrawText && (
+      {isReady && (
         <QueryClientProvider client={queryClient}>
           <View
             style={tw`flex-1`}

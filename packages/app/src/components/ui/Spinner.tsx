@@ -8,7 +8,7 @@ export function Spinner() {
     <ActivityIndicator
       size="large"
       color={colors.brand}
-      aria-label={strings.common.loading}
+      accessibilityLabel={strings.common.loading}
       style={tw`grow p-6`}
     />
   );

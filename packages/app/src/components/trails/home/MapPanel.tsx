@@ -22,7 +22,10 @@ export function MapPanel({ title, detail, action, maxHeight, children }: Props) 
       aria-label={title}
       style={[tw`border-t border-line bg-surface`, { maxHeight }]}
     >
-      <ScrollView contentContainerStyle={tw`w-full max-w-2xl gap-2 self-center px-4 pb-3 pt-2`}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`w-full max-w-2xl gap-2 self-center px-4 pb-3 pt-2`}
+      >
         <View style={tw`-mr-2 flex-row flex-wrap items-start gap-x-2`}>
           <View style={tw`min-h-12 grow basis-[58%] justify-center`}>
             <Text role="heading" variant="heading">
