@@ -24,6 +24,4 @@ module.exports = {
   globalTeardown: "<rootDir>/test/support/stopServer.js",
   testTimeout: 120_000,
   maxWorkers: 2,
-  // The query cache's timers would keep Jest waiting for days.
-  forceExit: true,
 };

@@ -6,6 +6,12 @@ import { renderApp } from "./support/renderApp";
 
 jest.mock("expo-router/build/utils/splash");
 
+const mockLink = "skitrail://trail/sample-ridge";
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  getLinkingURL: () => mockLink,
+}));
+
 test("the splash screen stays until there is a screen to show", async () => {
   let finishLoading;
   const { load } = catalogue;
@@ -24,10 +30,8 @@ test("the splash screen stays until there is a screen to show", async () => {
 });
 
 test("a link that launches the app opens its screen, with the map behind it", async () => {
-  const link = "skitrail://trail/sample-ridge";
   // The router asks Expo on iOS, and React Native on Android.
-  jest.requireMock("expo-linking").getLinkingURL = () => link;
-  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(link);
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(mockLink);
 
   const app = await renderApp(null);
   await waitFor(() => expect(app.getPathname()).toBe("/trail/sample-ridge"));

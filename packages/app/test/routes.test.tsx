@@ -28,7 +28,7 @@ describe.each(["signed in", "a guest"])("as %s", (who) => {
 
   test.each(ROUTES)("%s renders", async (route) => {
     await renderApp(route.replace("[id]", ids[route.split("/")[1]]));
-    await waitFor(() => expect(screen.queryAllByLabelText("Loading")).toEqual([]));
+    await waitFor(() => expect(screen.queryAllByLabelText("Loading").length).toBe(0));
     for (const failure of [
       "Something went wrong",
       "This could not be loaded",

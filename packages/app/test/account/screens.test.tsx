@@ -109,7 +109,7 @@ test("Delete all stops GPS, and clears files, exports, settings and the keychain
     await act(() => queryClient.fetchQuery({ queryKey: [key], queryFn: () => "Doomed", meta }));
   await press("Delete all data");
   await screen.findByText("All data deleted");
-  await waitFor(() => expect(screen.queryByText("All data deleted")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("All data deleted")).not.toBeOnTheScreen());
 
   expect(screen.getByText("You are skiing as a guest")).toBeOnTheScreen();
   expect(gps.registered.size).toBe(0);

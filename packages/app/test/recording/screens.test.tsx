@@ -98,7 +98,7 @@ test("full storage is said with the first fix that it refuses, and unsaid when i
   expect(screen.getByText(/storage is full or failing/)).toBeOnTheScreen();
 
   disk.isFull = false;
-  await waitFor(() => expect(screen.queryByText(/storage is full/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/storage is full/)).not.toBeOnTheScreen());
   expect(disk.files.get(logs()[0]).toString().match(/"lat"/g)).toHaveLength(5);
 });
 

@@ -7,6 +7,14 @@ process.env.EXPO_PUBLIC_API_URL = process.env.TEST_SERVER_ORIGIN;
 const nodeFetch = runInThisContext("fetch");
 globalThis.fetch = jest.fn((url, init) => nodeFetch(url, { ...init, signal: undefined }));
 
+// The app's timers end with its test file; the query cache's would keep Jest waiting for days.
+let isOver = false;
+afterAll(() => void (isOver = true));
+for (const name of ["setTimeout", "setInterval"]) {
+  const start = globalThis[name];
+  globalThis[name] = (run, ...rest) => start((...args) => isOver || run(...args), ...rest).unref();
+}
+
 // As in the bundle, where metro.config.js leaves it out.
 jest.mock("react-native-reanimated", () => ({}));
 jest.mock("react-native-reanimated/mock", () => ({}));

@@ -17,7 +17,8 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const hide = () => useToast.setState({ toast: null });
+    // A newer one may have been set, and not yet drawn.
+    const hide = () => useToast.setState((now) => (now.toast === toast ? { toast: null } : now));
     const timer = setTimeout(hide, toast.isError ? ERROR_SHOWN_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
