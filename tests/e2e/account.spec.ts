@@ -66,6 +66,33 @@ test("a new skier signs up, forgets the password and recovers with the code", as
   await expect(shown(page, `@${username}`)).toBeVisible();
 });
 
+test("a sign-up whose reply is lost leads to signing in, and to a new recovery code", async ({
+  page,
+  api,
+}) => {
+  const skier = { username: `test-${randomUUID().slice(0, 8)}`, password: "first password" };
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await page.route("**/auth/sign-up", loseReply, { times: 1 });
+  await page.goto("/account");
+  await button(page, "Create account").click();
+  await field(page, "Display name").fill("Åsa Öberg");
+  await fillSignIn(page, skier);
+  await expect(shown(page, /The server cannot be reached/)).toBeVisible();
+  await button(page, "Create account").click();
+  await expect(shown(page, /Sign in with the same password/)).toBeVisible();
+  await button(page, "I already have an account").click();
+  await fillSignIn(page, skier);
+
+  await page.getByRole("link", { name: "Get a new recovery code" }).click();
+  await field(page, "Password").fill(skier.password);
+  await button(page, "Get a new recovery code").click();
+  const recoveryCode = await page.getByTestId("recovery-code").innerText();
+  await button(page, "I have saved it").click();
+  await expect(shown(page, `@${skier.username}`)).toBeVisible();
+  const body = { username: skier.username, recoveryCode, newPassword: "second password" };
+  expect((await api("recover", { body })).user.displayName).toBe("Åsa Öberg");
+});
+
 test("a screen that needs an account says why, and is returned to", async ({ page, newSkier }) => {
   const [skier, friend] = [await newSkier(), await newSkier()];
   await skier.call("follow", { body: { followeeId: friend.id } });

@@ -21,6 +21,7 @@ const ACCESS = {
   recover: ANYONE,
   signOut: SIGNED_IN,
   changePassword: SIGNED_IN,
+  replaceRecoveryCode: SIGNED_IN,
   getAccount: SIGNED_IN,
   editProfile: SIGNED_IN,
   deleteAccount: SIGNED_IN,

@@ -70,6 +70,19 @@ test("a recovery code works once, however it is typed, and signs out every phone
   expect(await outcome(recover(recovered.recoveryCode))).toBe("ok");
 });
 
+test("the password gets a new recovery code, which ends the old one", async () => {
+  const asa = await api.signUp("asa");
+  const replace = (currentPassword) =>
+    asa.call("replaceRecoveryCode", { body: { currentPassword } });
+  const recover = (recoveryCode) =>
+    api.guest("recover", { body: { username: "asa", recoveryCode, newPassword: "new password" } });
+  const { recoveryCode } = await replace(PASSWORD);
+  expect(await outcome(replace("wrong horse"))).toBe("wrong_password");
+
+  expect(await outcome(recover(asa.recoveryCode))).toBe("wrong_credentials");
+  expect(await outcome(recover(recoveryCode))).toBe("ok");
+});
+
 test("ten wrong guesses, even at once, close one username to one address for a while", async () => {
   await Promise.all([api.signUp("asa"), api.signUp("bosse")]);
   const guesses = await Promise.all(

@@ -61,3 +61,28 @@ test("seeding again changes nothing, and restores a deleted sample account", asy
   await seed(api);
   expect([await api.db.$count(users), await api.db.$count(sessions)]).toEqual([5, before.length]);
 });
+
+test("the samples are as recent at every start, and what a sample account did stays put", async () => {
+  const api = await startApi();
+  const { accounts, trailId } = await seed(api);
+  const astrid = await signIn(api, accounts[0]);
+  const params = { id: trailId };
+  async function ages() {
+    const [session] = (await astrid("getFeed")).items;
+    const [comment] = (await astrid("listComments", { params: { id: session.id } })).items;
+    const [report] = (await astrid("listReports", { params })).items;
+    const { lastGroomedAt } = await astrid("getTrail", { params });
+    const times = [session.startedAt, comment.createdAt, report.createdAt, lastGroomedAt];
+    return times.map((time) => api.now() - new Date(time));
+  }
+  const atFirst = await ages();
+  const own = { id: crypto.randomUUID(), createdAt: api.now().toISOString() };
+  await astrid("addReport", { body: { ...own, trailId, mode: "ski", rating: "poor" } });
+
+  for (const days of [3, 5]) {
+    api.advance(days * 24 * 3600_000);
+    await seed(api);
+    expect(await ages()).toEqual(atFirst);
+  }
+  expect((await astrid("listReports", { params })).items.at(-1)).toMatchObject(own);
+});

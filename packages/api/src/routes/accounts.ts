@@ -1,5 +1,11 @@
 import { deleteAccount, editProfile, getAccount } from "../services/accounts";
-import { changePassword, recover, signIn, signUp } from "../services/credentials";
+import {
+  changePassword,
+  recover,
+  replaceRecoveryCode,
+  signIn,
+  signUp,
+} from "../services/credentials";
 import { exportAccount } from "../services/export";
 import { revokeToken } from "../services/tokens";
 import type { Bind } from "./bind";
@@ -10,6 +16,7 @@ export function accountRoutes(bind: Bind): void {
   bind("recover", (visitor, { body }) => recover(visitor, body));
   bind("signOut", revokeToken);
   bind("changePassword", (me, { body }) => changePassword(me, body));
+  bind("replaceRecoveryCode", (me, { body }) => replaceRecoveryCode(me, body));
   bind("getAccount", getAccount);
   bind("editProfile", (me, { body }) => editProfile(me, body.displayName));
   bind("deleteAccount", deleteAccount);

@@ -3,6 +3,7 @@ import type { Actor } from "../services/context";
 import { logGrooming } from "../services/grooming";
 import { addReport } from "../services/reports";
 import { ROUTES, SAMPLE_FACILITY_ID, type SampleRoute } from "./catalogue";
+import { sampleId } from "./dating";
 
 type Author = "Astrid" | "Erik" | "Maja" | "Groomer";
 type Observed = Pick<ReportBody, "rating" | "surface" | "snowDepthCm" | "glide" | "comment">;
@@ -49,12 +50,12 @@ export async function seedConditions(as: (name: Author, hoursAgo: number) => Act
   for (const [{ id: trailId, kind: mode }, by, hoursAgo, observed] of REPORTS) {
     const author = as(by, hoursAgo);
     const createdAt = author.now.toISOString();
-    await addReport(author, { id: crypto.randomUUID(), trailId, mode, createdAt, ...observed });
+    await addReport(author, { id: sampleId(), trailId, mode, createdAt, ...observed });
   }
   for (const [trail, technique, hoursAgo] of GROOMING) {
     const groomer = as("Groomer", hoursAgo);
     await logGrooming(groomer, {
-      id: crypto.randomUUID(),
+      id: sampleId(),
       facilityId: SAMPLE_FACILITY_ID,
       trailIds: [trail.id],
       technique,

@@ -8,6 +8,7 @@ import {
   type Fix,
 } from "@ski/shared/track";
 import { SAMPLE_CATALOGUE, type SampleRoute } from "./catalogue";
+import { sampleId } from "./dating";
 import { heightAt, positionAt, walk, type Spot } from "./terrain";
 
 export interface Outing {
@@ -41,7 +42,7 @@ export function record(outing: Outing, now: Date, installSecret: string): Sessio
   const { track, distanceM, movingSec, elapsedSec, ascentM, splits } = summary;
   const candidates = SAMPLE_CATALOGUE.trails.filter(({ kind }) => kind === modeOfSport(sport));
   return {
-    ...{ id: crypto.randomUUID(), title, sport, visibility: "followers" },
+    ...{ id: sampleId(), title, sport, visibility: "followers" },
     ...{ distanceM, movingSec, elapsedSec, ascentM, splits },
     startedAt: new Date(summary.startedAt).toISOString(),
     trails: matchTrails(track, candidates),

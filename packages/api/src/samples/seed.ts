@@ -12,9 +12,11 @@ import { giveKudos } from "../services/kudos";
 import { saveSession } from "../services/session-sync";
 import { ROUTES, SAMPLE_CATALOGUE, SAMPLE_FACILITY_ID } from "./catalogue";
 import { seedConditions } from "./conditions";
+import { moveSamplesOn } from "./dating";
 import { record, type Outing } from "./outings";
 
 const PASSWORD = "sample-password";
+const JOINED_HOURS_AGO = 30 * 24;
 const SKIERS = ["Astrid", "Erik", "Maja"] as const;
 const NAMES = [...SKIERS, "Groomer"] as const;
 type Name = (typeof NAMES)[number];
@@ -92,18 +94,17 @@ async function seedPeople({ db, now }: Context): Promise<void> {
     userId: idOf(name),
     now: new Date(now.getTime() - hoursAgo * 3600_000),
   });
-  const longAgo = 30 * 24;
 
   for (const name of NAMES) {
     const body = { username: usernameOf(name), password: PASSWORD, displayName: `Sample ${name}` };
-    ids.set(name, (await createAccount(as(name, longAgo), body)).user.id);
+    ids.set(name, (await createAccount(as(name, JOINED_HOURS_AGO), body)).user.id);
   }
-  await grantRole(as("Groomer", longAgo), SAMPLE_FACILITY_ID);
+  await grantRole(as("Groomer", JOINED_HOURS_AGO), SAMPLE_FACILITY_ID);
 
   for (const follower of SKIERS) {
     for (const followee of SKIERS.filter((name) => name !== follower)) {
-      await follow(as(follower, longAgo), idOf(followee));
-      await confirmFollower(as(followee, longAgo), idOf(follower));
+      await follow(as(follower, JOINED_HOURS_AGO), idOf(followee));
+      await confirmFollower(as(followee, JOINED_HOURS_AGO), idOf(follower));
     }
   }
 
@@ -119,13 +120,20 @@ async function seedPeople({ db, now }: Context): Promise<void> {
   await seedConditions(as);
 }
 
-/** Safe to repeat: the sample accounts are left as they are, or made afresh if one was deleted. */
+/** Safe to repeat: the samples move on to today, or are made afresh if an account was deleted. */
 export function seedSamples({ db, now }: Context): Promise<Samples> {
   const usernames = NAMES.map(usernameOf);
   const isSample = inArray(users.username, usernames);
   return db.transaction(async (tx) => {
     await loadCatalogue(tx, SAMPLE_CATALOGUE);
-    if ((await tx.$count(users, isSample)) < usernames.length) {
+    const [first, ...others] = await tx.select().from(users).where(isSample);
+    if (first && others.length === usernames.length - 1) {
+      // The accounts' age says when the samples were last dated.
+      const createdAt = new Date(now.getTime() - JOINED_HOURS_AGO * 3600_000);
+      const byMs = createdAt.getTime() - first.createdAt.getTime();
+      if (byMs > 0) await moveSamplesOn({ db: tx, now }, byMs);
+      await tx.update(users).set({ createdAt }).where(isSample);
+    } else {
       await tx.delete(users).where(isSample);
       await seedPeople({ db: tx, now });
     }

@@ -137,25 +137,52 @@ export async function recover(
   return { ...signedIn, recoveryCode: nextCode };
 }
 
-export async function changePassword(
+/** Makes a change that needs the password. `change` returns the row that it updated, if any. */
+async function withPassword(
+  me: Member,
+  password: string,
+  change: (isUnchanged: ReturnType<typeof stillHas>) => Promise<{ id: string } | undefined>,
+): Promise<void> {
+  const changed = await countingFailures(me, me.userId, async () => {
+    const [user] = await me.db.select(secretFields).from(users).where(eq(users.id, me.userId));
+    if (!user || !(await isPassword(password, user.passwordHash))) return undefined;
+    return change(stillHas(user));
+  });
+  if (!changed) throw new Refusal("wrong_password", "That is not your current password.");
+}
+
+export function changePassword(
   me: Member,
   { currentPassword, newPassword }: ValidInputOf<"changePassword">["body"],
 ): Promise<void> {
   const { db, userId, tokenHash } = me;
-  const changed = await countingFailures(me, userId, async () => {
-    const [user] = await db.select(secretFields).from(users).where(eq(users.id, userId));
-    if (!user || !(await isPassword(currentPassword, user.passwordHash))) return undefined;
+  return withPassword(me, currentPassword, async (isUnchanged) => {
     const passwordHash = await hashPassword(newPassword);
     return db.transaction(async (tx) => {
       const [updated] = await tx
         .update(users)
         .set({ passwordHash })
-        .where(stillHas(user))
+        .where(isUnchanged)
         .returning({ id: users.id });
       if (!updated) return undefined;
       await tx.delete(tokens).where(and(eq(tokens.userId, userId), ne(tokens.hash, tokenHash)));
       return updated;
     });
   });
-  if (!changed) throw new Refusal("wrong_password", "That is not your current password.");
+}
+
+export async function replaceRecoveryCode(
+  me: Member,
+  { currentPassword }: ValidInputOf<"replaceRecoveryCode">["body"],
+): Promise<ReplyOf<"replaceRecoveryCode">> {
+  const recoveryCode = newRecoveryCode();
+  await withPassword(me, currentPassword, async (isUnchanged) => {
+    const [updated] = await me.db
+      .update(users)
+      .set({ recoveryHash: hashRecoveryCode(recoveryCode) })
+      .where(isUnchanged)
+      .returning({ id: users.id });
+    return updated;
+  });
+  return { recoveryCode };
 }

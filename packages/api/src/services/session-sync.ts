@@ -23,7 +23,7 @@ import { allowedEdit, editFrom } from "./session-edits";
  * their row makes versions commit in order and without gaps, so a phone that has seen one version
  * has seen all before it.
  */
-function withNextVersion(
+export function withNextVersion(
   { db, userId }: Actor,
   change: (tx: Database, version: number) => Promise<boolean>,
 ): Promise<void> {

@@ -55,6 +55,7 @@ function inputsFor(api, { owner, unconfirmed }, session, written) {
     signUp: { body: { username: "newcomer", password: PASSWORD, displayName: "New" } },
     signIn: { body: { username, password: PASSWORD } },
     recover: { body: { username, recoveryCode, newPassword: PASSWORD } },
+    replaceRecoveryCode: { body: { currentPassword: PASSWORD } },
     changePassword: { body: { currentPassword: PASSWORD, newPassword: PASSWORD } },
     editProfile: { body: { displayName: "Renamed" } },
     saveSession: {

@@ -56,6 +56,12 @@ export const account = translated({
     codeShownOnce: "It is shown only this once.",
     codeReplaced: "It is shown only this once. Your old code no longer works.",
     codeSaved: "I have saved it",
+    newCode: "Get a new recovery code",
+    newCodeBody: "For when you have lost your code, or never saw it. The old one stops working.",
+    maybeSignedUp:
+      "That username is taken, perhaps by your earlier try. Sign in with the same password, then get a new recovery code under Account.",
+    maybeRecovered:
+      "That code does not match, perhaps because your earlier try used it. Sign in with the new password, then get a new recovery code under Account.",
 
     title: "Account & privacy",
     guest: "You are skiing as a guest",
@@ -143,6 +149,12 @@ export const account = translated({
     codeShownOnce: "Den visas bara den här gången.",
     codeReplaced: "Den visas bara den här gången. Din gamla kod gäller inte längre.",
     codeSaved: "Jag har sparat den",
+    newCode: "Skapa en ny återställningskod",
+    newCodeBody: "Om du har tappat bort koden eller aldrig fick se den. Den gamla slutar gälla.",
+    maybeSignedUp:
+      "Användarnamnet är upptaget, kanske för att ditt förra försök gick fram. Logga in med samma lösenord och skapa sedan en ny återställningskod under Konto.",
+    maybeRecovered:
+      "Koden stämmer inte, kanske för att ditt förra försök gick fram. Logga in med det nya lösenordet och skapa sedan en ny återställningskod under Konto.",
 
     title: "Konto",
     guest: "Du åker som gäst",

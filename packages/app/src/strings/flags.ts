@@ -16,7 +16,6 @@ export const flags = translated({
     noteRule: `At most ${LIMITS.noteChars} characters.`,
     send: "Send report",
     thanks: "Thanks for the report",
-    unsentNote: "Close again to discard what you have written.",
   },
   sv: {
     titles: {
@@ -32,6 +31,5 @@ export const flags = translated({
     noteRule: `Högst ${LIMITS.noteChars} tecken.`,
     send: "Skicka anmälan",
     thanks: "Tack för din anmälan",
-    unsentNote: "Stäng igen för att kasta det du har skrivit.",
   },
 });

@@ -2,6 +2,8 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import {
   account,
+  issuedCode,
+  newCodeBody,
   passwordBody,
   profileBody,
   recoverBody,
@@ -85,6 +87,12 @@ const accountEndpoints = {
     route: "POST /auth/password",
     summary: "Change password, revoking other tokens",
     body: passwordBody,
+  },
+  replaceRecoveryCode: {
+    route: "POST /auth/recovery-code",
+    summary: "Get a new recovery code with the password, ending the old one",
+    body: newCodeBody,
+    reply: issuedCode,
   },
   getAccount: { route: "GET /me", summary: "The signed-in account", reply: account },
   editProfile: {

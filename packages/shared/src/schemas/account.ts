@@ -31,14 +31,16 @@ export const recoverBody = z.object({
   recoveryCode: givenSecret,
   newPassword,
 });
-export const passwordBody = z.object({ currentPassword: givenSecret, newPassword });
+export const newCodeBody = z.object({ currentPassword: givenSecret });
+export const passwordBody = newCodeBody.extend({ newPassword });
 export const profileBody = z.object({ displayName });
 
 export const signedIn = z.object({ token: z.string(), user: account });
 export type SignedIn = z.infer<typeof signedIn>;
 
 /** The recovery code is sent this once; the server keeps only its hash. */
-export const signedInWithCode = signedIn.extend({ recoveryCode: z.string() });
+export const issuedCode = z.object({ recoveryCode: z.string() });
+export const signedInWithCode = signedIn.extend(issuedCode.shape);
 
 export const roleRequestBody = z.object({
   id: uuid,

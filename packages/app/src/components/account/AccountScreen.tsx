@@ -53,6 +53,7 @@ export function AccountScreen() {
       {user && (
         <RowGroup title={account.settings}>
           <LinkRow href="/password" icon="key-outline" title={account.changePassword} />
+          <LinkRow href="/recovery-code" icon="help-buoy-outline" title={account.newCode} />
           <ListRow icon="log-out-outline" title={account.signOut} onPress={askToSignOut} />
         </RowGroup>
       )}

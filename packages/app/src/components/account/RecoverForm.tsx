@@ -1,15 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { recoverBody } from "@ski/shared";
-import { usePreventRemove } from "expo-router/react-navigation";
 import { useForm } from "react-hook-form";
 import { Button, FormField } from "@/components/ui";
 import { access } from "@/services/account";
-import { showProblem } from "@/stores/toast";
 import * as strings from "@/strings";
 import { PasswordField, THEN_NEXT, UsernameField, VERBATIM } from "./fields";
 import { FormCard } from "./FormCard";
 import type { StepProps } from "./steps";
-import { useSubmit } from "./useSubmit";
+import { useCodeRequest } from "./useCodeRequest";
 
 export function RecoverForm({ username, goTo, onEntered }: StepProps) {
   const { account } = strings;
@@ -17,11 +15,16 @@ export function RecoverForm({ username, goTo, onEntered }: StepProps) {
     resolver: zodResolver(recoverBody),
     defaultValues: { username, recoveryCode: "", newPassword: "" },
   });
-  const sending = useSubmit(form, (body) => access.recover(body).then(onEntered), {
-    wrong_credentials: { field: "recoveryCode", message: account.wrongRecoveryCode },
-  });
-  // The reply holds a recovery code, which can be shown only here.
-  usePreventRemove(sending.busy, () => showProblem(account.waitForCode));
+  const sending = useCodeRequest(
+    form,
+    (body) => access.recover(body).then(onEntered),
+    (wasUnanswered) => ({
+      wrong_credentials: {
+        field: "recoveryCode",
+        message: wasUnanswered ? account.maybeRecovered : account.wrongRecoveryCode,
+      },
+    }),
+  );
 
   return (
     <FormCard

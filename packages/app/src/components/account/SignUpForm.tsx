@@ -1,15 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { signUpBody } from "@ski/shared";
-import { usePreventRemove } from "expo-router/react-navigation";
 import { useForm } from "react-hook-form";
 import { Button, FormField } from "@/components/ui";
 import { access } from "@/services/account";
-import { showProblem } from "@/stores/toast";
 import * as strings from "@/strings";
 import { PasswordField, THEN_NEXT, UsernameField } from "./fields";
 import { FormCard } from "./FormCard";
 import type { StepProps } from "./steps";
-import { useSubmit } from "./useSubmit";
+import { useCodeRequest } from "./useCodeRequest";
 
 export function SignUpForm({ username, goTo, onEntered }: StepProps) {
   const { account } = strings;
@@ -17,11 +15,16 @@ export function SignUpForm({ username, goTo, onEntered }: StepProps) {
     resolver: zodResolver(signUpBody),
     defaultValues: { displayName: "", username, password: "" },
   });
-  const sending = useSubmit(form, (body) => access.signUp(body).then(onEntered), {
-    username_taken: { field: "username" },
-  });
-  // The reply holds a recovery code, which can be shown only here.
-  usePreventRemove(sending.busy, () => showProblem(account.waitForCode));
+  const sending = useCodeRequest(
+    form,
+    (body) => access.signUp(body).then(onEntered),
+    (wasUnanswered) => ({
+      username_taken: {
+        field: "username",
+        message: wasUnanswered ? account.maybeSignedUp : undefined,
+      },
+    }),
+  );
 
   return (
     <FormCard

@@ -2,7 +2,7 @@ import { Refusal, type ErrorCode } from "@ski/shared";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 import { explainAccountError } from "./explain";
 
-type Blame<Values> = Partial<Record<ErrorCode, { field: Path<Values>; message?: string }>>;
+export type Blame<Values> = Partial<Record<ErrorCode, { field: Path<Values>; message?: string }>>;
 
 /** Sends a form. A refusal shows beside the field that `blame` names, or else as `failure`. */
 export function useSubmit<Values extends FieldValues, Output>(

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { FLAG_REASONS, flagBody, type FlagBody } from "@ski/shared";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
-import { Button, Chips, FormField, Notice, Sheet, Text } from "@/components/ui";
+import { Button, Chips, DraftSheet, FormField, Notice, Text } from "@/components/ui";
 import { newId } from "@/device/crypto";
 import { outbox } from "@/services/outbox";
 import { showToast } from "@/stores/toast";
@@ -33,15 +33,11 @@ export function FlagSheet({ subject, subjectId, onClose }: Props) {
     showToast(flags.thanks);
   });
 
-  function close() {
-    if (getValues("note")?.trim() && warning !== flags.unsentNote) setWarning(flags.unsentNote);
-    else onClose();
-  }
-
   return (
-    <Sheet
+    <DraftSheet
       title={flags.titles[subject]}
-      onClose={close}
+      hasTypedText={() => Boolean(getValues("note")?.trim())}
+      onClose={onClose}
       footer={
         <>
           {warning && <Notice tone="warning" text={warning} />}
@@ -60,6 +56,6 @@ export function FlagSheet({ subject, subjectId, onClose }: Props) {
         onChange={reason.onChange}
       />
       <FormField control={control} name="note" label={flags.note} rule={flags.noteRule} multiline />
-    </Sheet>
+    </DraftSheet>
   );
 }

@@ -8,11 +8,9 @@ import { createCatalogue } from "./createCatalogue";
 export type { BoundedTrail, ListedTrail } from "./countyFile";
 export { trailPlace, trailTitle } from "./titles";
 
-function wantedKinds(): Mode[] {
-  const { mode, rollerskiFirstRunDone } = useSettings.getState();
-  if (mode === "rollerski") return ["rollerski", "ski"];
-  return rollerskiFirstRunDone ? ["ski", "rollerski"] : ["ski"];
-}
+/** Both, since any session can be relabelled, and must then find its trails without a signal. */
+const wantedKinds = (): Mode[] =>
+  useSettings.getState().mode === "rollerski" ? ["rollerski", "ski"] : ["ski", "rollerski"];
 
 export const catalogue = createCatalogue({
   api,

@@ -1,0 +1,1 @@
+export { NewCodeScreen as default } from "@/components/account/NewCodeScreen";
