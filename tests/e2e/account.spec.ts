@@ -2,9 +2,6 @@ import AxeBuilder from "@axe-core/playwright";
 import { randomUUID } from "node:crypto";
 import {
   AN_HOUR_BEHIND,
-  button,
-  dialog,
-  field,
   fillSignIn,
   signIn,
   signOut,
@@ -13,8 +10,9 @@ import {
   titlesOnServer,
   uploadSession,
 } from "./support/account";
-import { expect, openAs, openTab, shown, test } from "./support/fixtures";
+import { expect, openAs, test } from "./support/fixtures";
 import { installGps } from "./support/gps";
+import { answer, button, dialog, field, openTab, shown } from "./support/locators";
 
 async function rename(page, name) {
   await button(page, "Change display name").click();
@@ -132,7 +130,7 @@ test("guest sessions are uploaded only on a yes", async ({ page, newSkier }) => 
   expect(await titlesOnServer(skier)).toEqual([]);
 
   await button(page, "Add to my account").click();
-  await dialog(page).getByRole("button", { name: "Add to my account" }).click();
+  await answer(page, "Add to my account");
   await expect.poll(() => titlesOnServer(skier)).toEqual(["As a guest"]);
   await expect(button(page, "Add to my account")).toHaveCount(0);
 });
@@ -154,7 +152,7 @@ test("signing out offline keeps unsent changes for that account alone", async ({
 
   await button(page, "Sign out").click();
   await expect(dialog(page)).toContainText("1 change has not been sent");
-  await dialog(page).getByRole("button", { name: "Sign out" }).click();
+  await answer(page, "Sign out");
   await expect(button(page, "Offline")).toBeVisible();
 
   await context.setOffline(false);

@@ -1,9 +1,10 @@
-import { button, skiAndSave, titlesOnServer } from "./support/account";
+import { skiAndSave, titlesOnServer } from "./support/account";
 import { reportCards, reportInTwoTaps, starterFacility } from "./support/conditions";
-import { expect, openAs, openTab, test } from "./support/fixtures";
+import { expect, openAs, test } from "./support/fixtures";
 import { installGps } from "./support/gps";
 import { sessionRows } from "./support/sessions";
 import { goToFacility, trailsCopied } from "./support/trails";
+import { button, openTab } from "./support/locators";
 
 const SYNCED_WITHIN_MS = 30_000;
 

@@ -1,14 +1,6 @@
-import { expect, openAs, openTab, shown } from "./support/fixtures";
-import {
-  button,
-  cutOffServer,
-  follow,
-  offlineCopy,
-  onServer,
-  shareSession,
-  test,
-  visible,
-} from "./support/social";
+import { expect, openAs } from "./support/fixtures";
+import { cutOffServer, follow, offlineCopy, onServer, shareSession, test } from "./support/social";
+import { button, byTestId, openTab, shown } from "./support/locators";
 
 test("acceptance check 6: a followed skier's session is in the feed, and kudos toggles", async ({
   page,
@@ -26,7 +18,7 @@ test("acceptance check 6: a followed skier's session is in the feed, and kudos t
   await openTab(page, "Account");
   const session = await shareSession(b, "Morning skate");
   await openTab(page, "Feed");
-  const card = visible(page, "feed-card");
+  const card = byTestId(page, "feed-card");
   await expect(card).toContainText("Morning skate");
   await expect(card).toContainText(b.displayName);
 
@@ -42,7 +34,7 @@ test("a card tells sport, totals and trail, and draws the trace without a map", 
   friends: { anna },
 }) => {
   await openAs(page, anna, "/feed");
-  const card = visible(page, "feed-card");
+  const card = byTestId(page, "feed-card");
   for (const text of ["Björn Test", "Skate", "2.00 km", "10:00", "5:00 /km", "Test loop"]) {
     await expect(card).toContainText(text);
   }
@@ -81,8 +73,8 @@ test("after a restart with no signal, a session opens from its card", async ({
   await page.reload();
   await shown(page, "Evening laps").click();
   await expect(page.getByRole("heading", { name: "Evening laps" })).toBeVisible();
-  await expect(visible(page, "distance")).toHaveText("2.00 km");
-  await expect(visible(page, "map")).toBeVisible();
+  await expect(byTestId(page, "distance")).toHaveText("2.00 km");
+  await expect(byTestId(page, "map")).toBeVisible();
 });
 
 test("kudos on a session that was unshared is refused with the reason, and the card goes", async ({
@@ -94,7 +86,7 @@ test("kudos on a session that was unshared is refused with the reason, and the c
   await bjorn.call("saveSession", { body: { ...session, visibility: "private" } });
   await button(page, "Give kudos, 0 so far").click();
   await expect(page.getByRole("status")).toContainText("removed, or is not shared with you");
-  await expect(visible(page, "feed-card")).toHaveCount(0);
+  await expect(byTestId(page, "feed-card")).toHaveCount(0);
   await expect.poll(() => offlineCopy(page)).not.toContain("Evening laps");
 });
 

@@ -1,8 +1,7 @@
-import { expect, shown, test } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
 import { FALUN } from "./support/gps";
 import { mapDrawn, pressMapAt } from "./support/map";
 import {
-  button,
   goToFacility,
   pressMarkAt,
   searchField,
@@ -10,6 +9,7 @@ import {
   TEST_COUNTY,
   trailsCopied,
 } from "./support/trails";
+import { buttonWith, shown } from "./support/locators";
 
 const standingAt = ({ lat, lon }) => ({
   permissions: ["geolocation"],
@@ -22,8 +22,8 @@ test("acceptance check 1: searching Falun lists its facilities with town and cou
 }) => {
   await page.goto("/");
   await searchFor(page, "Falun");
-  await expect(button(page, /FalunBorlängespåret.*Falun · Dalarnas län/)).toBeVisible();
-  expect(await button(page, /Falun · Dalarnas län/).count()).toBeGreaterThan(3);
+  await expect(buttonWith(page, /FalunBorlängespåret.*Falun · Dalarnas län/)).toBeVisible();
+  expect(await buttonWith(page, /Falun · Dalarnas län/).count()).toBeGreaterThan(3);
 });
 
 test("search ignores case and accents, and tells no match from not covered", async ({ page }) => {
@@ -60,9 +60,9 @@ test("a result centres the map, lists its pins, and is remembered with the view"
 
   await page.goto("/");
   await expect.poll(isOnFacility).toBe(true);
-  await button(page, "Search town or facility").click();
+  await buttonWith(page, "Search town or facility").click();
   await expect(page.getByRole("heading", { name: "Recent searches" })).toBeVisible();
-  await button(page, "FalunBorlängespåret").click();
+  await buttonWith(page, "FalunBorlängespåret").click();
   await expect(searchField(page)).toHaveValue("FalunBorlängespåret");
 });
 
@@ -104,7 +104,7 @@ test("a shared corridor offers a choice of trails, and parking offers directions
   await expect(page).toHaveURL(/trail\/sample-ridge$/);
   await expect(shown(page, "Medium")).toBeVisible();
 
-  await button(page, "Back").click();
+  await buttonWith(page, "Back").click();
   await pressMapAt(page, parking);
   await page.getByRole("dialog", { name: "Sample car park" }).getByText("Directions").click();
   expect(await page.evaluate(() => window.opened)).toContain(`${parking[1]},${parking[0]}`);
@@ -125,8 +125,8 @@ test("offline, search and trails come from the phone and say how old they are", 
   await expect(shown(page, "No trails match")).toBeVisible();
   await searchField(page).fill("orsa");
   await expect(shown(page, "Saved on this phone, updated")).not.toHaveCount(0);
-  await button(page, "Sample ski stadium").click();
-  await button(page, "Sample long loop").click();
+  await buttonWith(page, "Sample ski stadium").click();
+  await buttonWith(page, "Sample long loop").click();
   await expect(page.getByRole("heading", { name: "Sample long loop" })).toBeVisible();
   await expect(shown(page, /^Groomed .* – |^No grooming known/).last()).toBeVisible();
   await expect(shown(page, "Saved on this phone, updated")).toBeVisible();
@@ -138,7 +138,7 @@ test("after a restart with no server, the trails are still there", async ({ page
   await page.route("**/api/**", (route) => route.abort());
   await page.reload();
   await goToFacility(page, "Sample ski stadium");
-  await button(page, "Sample short loop").click();
+  await buttonWith(page, "Sample short loop").click();
   await expect(shown(page, "Easy")).toBeVisible();
 });
 
@@ -153,16 +153,16 @@ test("the phone asks for the same things wherever the user stands", async ({ new
       asked.add(`${request.method()} ${url} ${request.postData()}`);
     });
     await page.goto("/");
-    await button(page, "Show my position").click();
+    await buttonWith(page, "Show my position").click();
     await expect
       .poll(async () => middleOf((await mapDrawn(page)).bounds)[0])
       .toBeCloseTo(place.lon, 2);
     await trailsCopied(page);
     await page.getByRole("radio", { name: "Rollerski" }).click();
     await expect(shown(page, /km away$/)).toBeVisible();
-    await button(page, "Skip").click();
+    await buttonWith(page, "Skip").click();
     await searchFor(page, "Östersund");
-    await expect(button(page, /Jämtlands län.*\d km$/).first()).toBeVisible();
+    await expect(buttonWith(page, /Jämtlands län.*\d km$/).first()).toBeVisible();
     await expect.poll(() => [...asked].some((each) => each.includes("/facilities"))).toBe(true);
     return [...asked];
   }

@@ -1,6 +1,6 @@
-import { button, field } from "./support/account";
-import { admin, chip, starterFacility } from "./support/conditions";
-import { expect, openAs, openTab, shown, test } from "./support/fixtures";
+import { admin, starterFacility } from "./support/conditions";
+import { expect, openAs, test } from "./support/fixtures";
+import { button, chip, field, openTab, shown } from "./support/locators";
 
 const logLink = (page) => page.getByRole("link", { name: /Grooming log/ });
 

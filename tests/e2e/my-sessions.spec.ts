@@ -1,8 +1,9 @@
 import { readGpx, summariseTrack, writeGpx } from "@ski/shared/track";
 import { readFileSync } from "node:fs";
-import { expect, openAs, openTab, shown, test } from "./support/fixtures";
+import { expect, openAs, test } from "./support/fixtures";
 import { installGps, straightRun } from "./support/gps";
-import { button, figure, importFile, recordSession, sessionRows } from "./support/sessions";
+import { importFile, recordSession, sessionRows } from "./support/sessions";
+import { button, byTestId, openTab, shown } from "./support/locators";
 
 const HOUR = 3600_000;
 
@@ -21,7 +22,7 @@ test("Stop can be taken back, and leaving the summary loses nothing", async ({ p
   await page.goto("/");
   const run = straightRun(1600);
   await recordSession(page, gps, run.slice(0, 201));
-  await expect(figure(page, "distance")).toHaveText("0.80 km");
+  await expect(byTestId(page, "distance")).toHaveText("0.80 km");
   await page.getByLabel("Title").fill("Intervals");
   await page.getByRole("radio", { name: "Skate" }).click();
 
@@ -29,7 +30,7 @@ test("Stop can be taken back, and leaving the summary loses nothing", async ({ p
   await gps.play(run.slice(200));
   await button(page, "Stop").click();
   await page.reload();
-  await expect(figure(page, "distance")).toHaveText("1.60 km");
+  await expect(byTestId(page, "distance")).toHaveText("1.60 km");
   await expect(page.getByLabel("Title")).toHaveValue("Intervals");
   await button(page, "Save private").click();
   await expect(sessionRows(page)).toContainText([/Intervals.*1\.60 km.*Skate/]);
@@ -59,8 +60,8 @@ test("a GPX file imports once, and exports as it came", async ({ page }) => {
   const file = watchFile();
   await page.goto("/sessions");
   await importFile(page, file);
-  await expect(figure(page, "distance")).toHaveText("3.00 km");
-  await expect(figure(page, "ascent")).toHaveText(/^(5[5-9]|60) m$/);
+  await expect(byTestId(page, "distance")).toHaveText("3.00 km");
+  await expect(byTestId(page, "ascent")).toHaveText(/^(5[5-9]|60) m$/);
   await expect(page.getByRole("img", { name: "Kilometre 2, 4:10 per kilometre" })).toBeVisible();
 
   const downloading = page.waitForEvent("download");
@@ -104,11 +105,11 @@ test("a trim changes the shared copy, and can be undone", async ({ page, newSkie
   await page.mouse.click(slider.x + slider.width / 2, slider.y + slider.height / 2);
   await button(page, "Move end earlier").click();
   await button(page, "Apply trim").click();
-  await expect(figure(page, "distance")).toHaveText(/^1\.[45]\d km$/);
+  await expect(byTestId(page, "distance")).toHaveText(/^1\.[45]\d km$/);
   await expect.poll(async () => (await onServer())?.splits.length).toBe(2);
 
   await button(page, "Undo trim").click();
-  await expect(figure(page, "distance")).toHaveText("3.00 km");
+  await expect(byTestId(page, "distance")).toHaveText("3.00 km");
   await expect.poll(async () => (await onServer()).distanceM).toBeCloseTo(3000, -1);
 });
 

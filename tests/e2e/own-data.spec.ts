@@ -2,9 +2,6 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import {
   AN_HOUR_BEHIND,
-  button,
-  dialog,
-  field,
   signIn,
   signOut,
   skiAndSave,
@@ -12,8 +9,9 @@ import {
   titlesOnServer,
   uploadSession,
 } from "./support/account";
-import { expect, openAs, openTab, shown, test } from "./support/fixtures";
+import { expect, openAs, test } from "./support/fixtures";
 import { installGps } from "./support/gps";
+import { button, dialog, field, openTab, shown } from "./support/locators";
 
 /** A browser's share sheet is its download. */
 async function downloaded(page, trigger) {

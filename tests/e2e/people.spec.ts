@@ -1,16 +1,14 @@
-import { expect, openAs, openTab, shown } from "./support/fixtures";
+import { expect, openAs } from "./support/fixtures";
 import {
-  answer,
-  button,
   comment,
   follow,
   offlineCopy,
   onServer,
   shareSession,
   test,
-  visible,
   writeComment,
 } from "./support/social";
+import { answer, button, byTestId, openTab, shown } from "./support/locators";
 
 const relationTo = (viewer, { id }) => viewer.call("getPerson", { params: { id } });
 
@@ -33,7 +31,7 @@ test("following from a skier's page shows their sessions", async ({
   await openAs(page, await newSkier(), `/person/${bjorn.id}`);
   await expect(shown(page, "Follow Björn Test to see their sessions")).toBeVisible();
   await button(page, "Follow Björn Test").click();
-  await expect(visible(page, "feed-card")).toContainText("No map until you are confirmed");
+  await expect(byTestId(page, "feed-card")).toContainText("No map until you are confirmed");
 });
 
 test("unfollowing hides their sessions at once, even offline, and then erases them", async ({
@@ -45,11 +43,11 @@ test("unfollowing hides their sessions at once, even offline, and then erases th
   await shown(page, "Evening laps").click();
   await expect.poll(() => offlineCopy(page)).toContain('"splits":[{');
   await page.getByRole("link", { name: "Björn Test" }).click();
-  await expect(visible(page, "feed-card")).toHaveCount(1);
+  await expect(byTestId(page, "feed-card")).toHaveCount(1);
   await context.setOffline(true);
   await button(page, "Following Björn Test. Unfollow").click();
   await answer(page, "Unfollow");
-  await expect(visible(page, "feed-card")).toHaveCount(0);
+  await expect(byTestId(page, "feed-card")).toHaveCount(0);
   await button(page, "Back").click();
   await button(page, "Go to the feed").click();
   await expect(shown(page, "Evening laps")).toHaveCount(0);
@@ -72,7 +70,7 @@ test("a dot tells of activity, where one tap confirms a new follower", async ({
   await openAs(page, bjorn);
   await openTab(page, "Feed, new activity");
   await page.getByRole("link", { name: "Activity, new activity" }).click();
-  await expect(visible(page, "activity")).toContainText([
+  await expect(byTestId(page, "activity")).toContainText([
     "Cecilia Test commented on Evening laps",
     "Cecilia Test gave kudos to Evening laps",
     "Cecilia Test started following you",
@@ -101,8 +99,8 @@ test("followers are confirmed and removed from their list", async ({
   await button(page, "Confirm Cecilia Test").click();
   await button(page, "Remove Anna Test").click();
   await answer(page, "Remove");
-  await expect(visible(page, "person-row")).toContainText([/Cecilia Test.*Sees your maps/]);
-  await expect(visible(page, "connection-state")).toHaveText("Online");
+  await expect(byTestId(page, "person-row")).toContainText([/Cecilia Test.*Sees your maps/]);
+  await expect(byTestId(page, "connection-state")).toHaveText("Online");
   expect((await onServer(cecilia, session)).track).not.toBeNull();
   await expect(onServer(anna, session)).rejects.toMatchObject({ code: "not_found" });
 });
@@ -131,7 +129,7 @@ test("blocking hides a skier's comments, sessions and page, until they are unblo
   await page.goto("/blocked");
   await button(page, "Unblock Troll Test").click();
   await expect(shown(page, "You have blocked no one")).toBeVisible();
-  await expect(visible(page, "connection-state")).toHaveText("Online");
+  await expect(byTestId(page, "connection-state")).toHaveText("Online");
   expect((await relationTo(anna, troll)).followedByMe).toBe(false);
 });
 

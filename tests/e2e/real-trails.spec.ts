@@ -2,16 +2,16 @@ import { lineLengthM, linesOf } from "@ski/shared/track";
 import { readFileSync } from "node:fs";
 import { distanceToLines, placesAlong } from "../../packages/shared/test/brute-force";
 import { hasReferenceData, referencePath } from "../reference-data";
-import { expect, shown, test } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
 import { installGps } from "./support/gps";
 import {
-  button,
   goToFacility,
   loadCatalogue,
   pressMarkAt,
   TEST_COUNTY,
   trailsCopied,
 } from "./support/trails";
+import { buttonWith, shown } from "./support/locators";
 
 test.skip(!hasReferenceData, "needs Gävle's trails");
 
@@ -70,12 +70,12 @@ test("a lap of Hemlingby's 5 km loop headlines that loop, and not the 10 km one"
   await page.goto("/");
   await trailsCopied(page);
   await page.goto(`/trail/${id}`);
-  await button(page, "Start session here").click();
+  await buttonWith(page, "Start session here").click();
   await gps.play(lap);
-  await button(page, "Stop").click();
+  await buttonWith(page, "Stop").click();
 
-  await expect(button(page, /Hemlingby motionsspår 5 km.*Gävle.*100/)).toBeVisible();
-  await expect(button(page, "Hemlingby motionsspår 10 km")).toHaveCount(0);
-  await button(page, "Also touched").click();
-  await expect(button(page, "Hemlingby motionsspår 10 km")).toBeVisible();
+  await expect(buttonWith(page, /Hemlingby motionsspår 5 km.*Gävle.*100/)).toBeVisible();
+  await expect(buttonWith(page, "Hemlingby motionsspår 10 km")).toHaveCount(0);
+  await buttonWith(page, "Also touched").click();
+  await expect(buttonWith(page, "Hemlingby motionsspår 10 km")).toBeVisible();
 });

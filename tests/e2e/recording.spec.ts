@@ -1,10 +1,10 @@
-import { expect, openTab, shown, test } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
 import { FALUN, installGps, straightRun } from "./support/gps";
+import { answer, button, openTab, shown } from "./support/locators";
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const liveBar = (page) => page.getByRole("button", { name: /Open the (recording|summary)$/ });
 const figure = (page, name) => page.getByTestId(`live-${name}`);
 
@@ -194,4 +194,26 @@ test("a server without samples offers no simulated ski", async ({ page }) => {
   await Promise.all([page.waitForResponse("**/api/health"), page.goto("/record")]);
   await expect(button(page, "Start recording")).toBeVisible();
   await expect(button(page, "Simulate a ski")).toHaveCount(0);
+});
+
+test("a double tap is one tap, and does not reach what the first brought up", async ({ page }) => {
+  const gps = await startRecording(page);
+  await gps.play(straightRun(300));
+  await button(page, "Pause").dblclick();
+  await expect(button(page, "Resume")).toBeVisible();
+
+  // The lower edge of Stop is where the summary has Share.
+  const { width, height } = await button(page, "Stop").boundingBox();
+  await button(page, "Stop").dblclick({ position: { x: width / 2, y: height - 2 } });
+  await expect(button(page, "Share to followers")).toBeEnabled();
+  await expect(page).toHaveURL("/summary");
+});
+
+test("a question goes with the screen that asked it", async ({ page }) => {
+  await startRecording(page);
+  await button(page, "Stop").click();
+  await button(page, "Discard").click();
+  await page.goBack();
+  await expect(page.getByRole("alertdialog")).toHaveCount(0);
+  await expect(shown(page, "Your session is not saved yet")).toBeVisible();
 });

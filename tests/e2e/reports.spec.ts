@@ -1,15 +1,14 @@
 import AxeBuilder from "@axe-core/playwright";
 import { readFileSync } from "node:fs";
-import { button, field } from "./support/account";
 import {
   admin,
-  chip,
   fileReport,
   reportCards,
   reportInTwoTaps,
   starterFacility,
 } from "./support/conditions";
-import { expect, openAs, shown, test } from "./support/fixtures";
+import { expect, openAs, test } from "./support/fixtures";
+import { button, chip, field, shown } from "./support/locators";
 
 const TOO_SOON = "You can report on a trail once every 10 minutes.";
 const sheet = (page) => page.getByRole("dialog", { name: "How is the skiing?" });

@@ -1,5 +1,6 @@
-import { expect, shown, test } from "./support/fixtures";
-import { button, searchField } from "./support/trails";
+import { expect, test } from "./support/fixtures";
+import { searchField } from "./support/trails";
+import { buttonWith, shown } from "./support/locators";
 
 const toRollerski = (page) => page.getByRole("radio", { name: "Rollerski" }).click();
 const firstRun = (page) => page.getByRole("region", { name: "Nearest asphalt route" });
@@ -17,7 +18,7 @@ test.describe("in Sundsvall", () => {
     await expect(firstRun(page)).toContainText("3.4 km away");
 
     await firstRun(page).getByText("Potholes").click();
-    await button(page, "Save").click();
+    await buttonWith(page, "Save").click();
 
     await expect(page.getByRole("heading", { name: "Kallaspåret - rullskidbana" })).toBeVisible();
     const id = page.url().split("/").at(-1);
@@ -36,7 +37,7 @@ test.describe("in Sundsvall", () => {
   test("Skip ends the first run for good", async ({ page }) => {
     await page.goto("/");
     await toRollerski(page);
-    await button(page, "Skip").click();
+    await buttonWith(page, "Skip").click();
     await page.getByRole("radio", { name: "Ski", exact: true }).click();
     await expect(shown(page, "24–72 h")).toBeVisible();
     await toRollerski(page);
@@ -55,10 +56,10 @@ test("with location denied, the first run offers search, which puts routes first
   await firstRun(page).getByRole("button", { name: "Search" }).click();
   await searchField(page).fill("Östersund");
   await expect(shown(page, "No rollerski routes here").first()).toBeVisible();
-  await button(page, /Jämtlands län/)
+  await buttonWith(page, /Jämtlands län/)
     .first()
     .click();
-  await button(page, "Rullskidspår 500 m").click();
+  await buttonWith(page, "Rullskidspår 500 m").click();
 
   await expect(shown(page, "The gradient is unknown")).toBeVisible();
   await expect(shown(page, "Road crossings").locator("..")).toContainText("Unknown");

@@ -1,18 +1,16 @@
 import { fillSignIn } from "./support/account";
-import { expect, openAs, shown } from "./support/fixtures";
+import { expect, openAs } from "./support/fixtures";
 import { mapDrawn } from "./support/map";
 import {
-  answer,
-  button,
   comment,
   commentsOnServer,
   composer,
   follow,
   offlineCopy,
   test,
-  visible,
   writeComment,
 } from "./support/social";
+import { answer, button, byTestId, shown } from "./support/locators";
 
 const pathOf = ({ id }) => `/session/${id}`;
 
@@ -33,8 +31,8 @@ test("a confirmed follower sees the map, trails and splits; another is told why 
   await follow(newcomer, bjorn, { confirmed: false });
   await openAs(phone, newcomer, pathOf(session));
   await expect(shown(phone, "once Björn Test has confirmed you")).toBeVisible();
-  await expect(visible(phone, "distance")).toHaveText("2.00 km");
-  await expect(visible(phone, "map")).toHaveCount(0);
+  await expect(byTestId(phone, "distance")).toHaveText("2.00 km");
+  await expect(byTestId(phone, "map")).toHaveCount(0);
   await expect(shown(phone, "Test loop")).toHaveCount(0);
 });
 
@@ -48,14 +46,14 @@ test("a comment written offline shows at once, lands once, and is counted on the
   await expect(shown(page, "No comments yet")).toBeVisible();
   await context.setOffline(true);
   await writeComment(page, "  Nice laps!  ");
-  await expect(visible(page, "comment")).toContainText(["Nice laps!"]);
-  await expect(visible(page, "comment")).toContainText("Waiting to send");
-  await expect(visible(page, "comment")).toBeInViewport();
+  await expect(byTestId(page, "comment")).toContainText(["Nice laps!"]);
+  await expect(byTestId(page, "comment")).toContainText("Waiting to send");
+  await expect(byTestId(page, "comment")).toBeInViewport();
   await expect(composer(page)).toHaveValue("");
 
   await context.setOffline(false);
   await expect(shown(page, "Waiting to send")).toBeHidden();
-  await expect(visible(page, "comment")).toHaveCount(1);
+  await expect(byTestId(page, "comment")).toHaveCount(1);
   expect(await commentsOnServer(bjorn, session)).toEqual(["Nice laps!"]);
   await button(page, "Back").click();
   await expect(button(page, "1 comment")).toBeVisible();
@@ -94,7 +92,7 @@ test("a new comment stays in sight under a thread that has more pages", async ({
   await button(page, "Show more comments").click();
   await expect(shown(page, "Number 22.")).toBeVisible();
   await expect(shown(page, "The last word")).toHaveCount(1);
-  await expect(visible(page, "comment").last()).toContainText("The last word");
+  await expect(byTestId(page, "comment").last()).toContainText("The last word");
 });
 
 test("the composer counts to 1,000, and keeps a draft for its account only", async ({
@@ -125,7 +123,7 @@ test("the owner sees who gave kudos, cannot give any, and deletes a follower's c
   await expect(shown(page, "Kudos: Anna Test")).toBeVisible();
   await expect(page.getByRole("button", { name: "Give kudos" })).toHaveCount(0);
   await button(page, "1 kudos").click();
-  await expect(visible(page, "person-row")).toContainText([anna.username]);
+  await expect(byTestId(page, "person-row")).toContainText([anna.username]);
   await button(page, "Back").click();
 
   await button(page, "Delete comment by Anna Test").click();
@@ -153,7 +151,7 @@ test("a follower deletes their own comments only, also one that is still unsent"
   await answer(page, "Delete");
   await expect(shown(page, "Never mind")).toHaveCount(0);
   await context.setOffline(false);
-  await expect(visible(page, "connection-state")).toHaveText("Online");
+  await expect(byTestId(page, "connection-state")).toHaveText("Online");
   expect(await commentsOnServer(bjorn, session)).toEqual(["Cold today"]);
 });
 

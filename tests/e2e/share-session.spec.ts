@@ -1,9 +1,10 @@
 import { metresBetween, trackFromText } from "@ski/shared/track";
 import { execFileSync } from "node:child_process";
 import { hasReferenceData, referencePath } from "../reference-data";
-import { expect, openAs, shown, test } from "./support/fixtures";
+import { expect, openAs, test } from "./support/fixtures";
 import { FALUN, fixesOfGpx, installGps, straightRun } from "./support/gps";
-import { button, figure, recordSession, sessionRows } from "./support/sessions";
+import { recordSession, sessionRows } from "./support/sessions";
+import { button, byTestId, shown } from "./support/locators";
 
 const HOURS = 3600_000;
 
@@ -28,7 +29,7 @@ test("a real ski session is recorded, shared, and gets kudos and a comment", asy
   const gps = await installGps(page, { behindMs: 2 * HOURS });
   await openAs(page, skier);
   await recordSession(page, gps, fixesOfGpx(file));
-  await expect(figure(page, "distance")).toHaveText(distance);
+  await expect(byTestId(page, "distance")).toHaveText(distance);
   await page.getByLabel("Title").fill("Round the Bulkley Valley");
   await expect(shown(page, `Sharing lets ${friend.displayName} see your maps`)).toBeVisible();
   await button(page, "Share to followers").click();
@@ -39,8 +40,8 @@ test("a real ski session is recorded, shared, and gets kudos and a comment", asy
 
   const theirs = await newPhone();
   await openAs(theirs, friend, "/feed");
-  await expect(figure(theirs, "distance")).toHaveText(distance);
-  await expect(figure(theirs, "trace")).toBeVisible();
+  await expect(byTestId(theirs, "distance")).toHaveText(distance);
+  await expect(byTestId(theirs, "trace")).toBeVisible();
   await button(theirs, "Give kudos, 0 so far").click();
   await shown(theirs, "Round the Bulkley Valley").click();
   await theirs.getByLabel("Write a comment").fill("Fint före!");

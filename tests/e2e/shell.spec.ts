@@ -1,4 +1,5 @@
-import { expect, openTab, shown, test } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
+import { openTab, shown } from "./support/locators";
 
 test("the header follows the connection", async ({ page, context }) => {
   await page.goto("/");

@@ -1,20 +1,13 @@
 import type { Page } from "@playwright/test";
 import { randomUUID } from "node:crypto";
-import { expect, openTab, shown, type Skier } from "./fixtures";
+import { expect, type Skier } from "./fixtures";
 import { straightRun, type installGps } from "./gps";
+import { answer, button, field, openTab, shown } from "./locators";
 
 type Gps = Awaited<ReturnType<typeof installGps>>;
 
 /** Leaves room on the clock for a few outings. */
 export const AN_HOUR_BEHIND = { behindMs: 3600_000 };
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).filter({ visible: true });
-
-export const field = (page: Page, label: string) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true });
-
-export const dialog = (page: Page) => page.getByRole("alertdialog");
 
 export async function fillSignIn(page: Page, { username, password }) {
   await field(page, "Username").fill(username);
@@ -30,7 +23,7 @@ export async function signIn(page: Page, skier: Pick<Skier, "username" | "passwo
 
 export async function signOut(page: Page) {
   await button(page, "Sign out").click();
-  await dialog(page).getByRole("button", { name: "Sign out" }).click();
+  await answer(page, "Sign out");
   await expect(shown(page, "You are skiing as a guest")).toBeVisible();
 }
 

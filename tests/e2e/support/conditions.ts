@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import type { CallApi } from "@ski/shared";
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { button } from "./account";
+import { button, chip } from "./locators";
 
 /** Runs an operator command against the server of the tests, as `npm run admin` does. */
 export const admin = (...words: string[]) =>
@@ -25,9 +25,6 @@ export function fileReport(call: CallApi, trailId: string, { minutesAgo = 0, ...
     body: { id: randomUUID(), trailId, mode: "ski", rating: "fair", createdAt, ...observed },
   });
 }
-
-export const chip = (page: Page, name: string) =>
-  page.getByRole("radio", { name, exact: true }).filter({ visible: true }).last();
 
 export const reportCards = (page: Page) =>
   page.getByRole("list", { name: "Latest reports" }).getByRole("listitem");

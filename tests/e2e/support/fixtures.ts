@@ -71,10 +71,3 @@ export async function openAs(page: Page, { user, token }: Skier, path = "/") {
   );
   await page.goto(path);
 }
-
-export const openTab = (page: Page, name: string) =>
-  page.getByRole("tab", { name, exact: true }).click();
-
-/** Screens behind the current one stay in the page, hidden, so text is looked up among the visible. */
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });

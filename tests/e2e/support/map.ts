@@ -2,8 +2,9 @@
 import { expect, type Page } from "@playwright/test";
 import type { Camera } from "@ski/map";
 import type { Position } from "@ski/shared";
+import { byTestId } from "./locators";
 
-const visibleMap = (page: Page) => page.getByTestId("map").filter({ visible: true }).last();
+const visibleMap = (page: Page) => byTestId(page, "map").last();
 
 /** Waits until the map on screen has drawn all that it was sent, and says what it shows. */
 export async function mapDrawn(page: Page): Promise<Camera> {

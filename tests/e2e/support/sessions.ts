@@ -1,15 +1,8 @@
 import type { Page } from "@playwright/test";
-import { expect, openTab } from "./fixtures";
+import { expect } from "./fixtures";
+import { button, byTestId, openTab } from "./locators";
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).filter({ visible: true });
-
-/** A figure of the screen in front, such as "distance" or "moving-time". */
-export const figure = (page: Page, name: string) =>
-  page.getByTestId(name).filter({ visible: true });
-
-export const sessionRows = (page: Page) =>
-  page.getByTestId("session-row").filter({ visible: true });
+export const sessionRows = (page: Page) => byTestId(page, "session-row");
 
 /** Records `fixes` from the Record tab, and leaves the summary open. */
 export async function recordSession(page: Page, gps, fixes) {

@@ -1,9 +1,8 @@
 import type { Page } from "@playwright/test";
 import { follow, shareSession } from "../../social-data";
-import { button, dialog } from "./account";
 import { test as base } from "./fixtures";
+import { button } from "./locators";
 
-export { button };
 export * from "../../social-data";
 
 export const test = base.extend({
@@ -14,12 +13,6 @@ export const test = base.extend({
     await use({ anna, bjorn, session: await shareSession(bjorn, "Evening laps") });
   },
 });
-
-export const visible = (page: Page, testId: string) =>
-  page.getByTestId(testId).filter({ visible: true });
-
-export const answer = (page: Page, name: string) =>
-  dialog(page).getByRole("button", { name, exact: true }).click();
 
 export const composer = (page: Page) => page.getByRole("textbox", { name: "Write a comment" });
 

@@ -2,8 +2,9 @@ import type { Page } from "@playwright/test";
 import type { Catalogue, Position } from "@ski/shared";
 import { execFileSync } from "node:child_process";
 import { GROUND_COLOURS } from "../../../packages/map/src/look";
-import { expect, shown } from "./fixtures";
+import { expect } from "./fixtures";
 import { colourOnMap, pressMapAt } from "./map";
+import { buttonWith, shown } from "./locators";
 
 const LOAD_CATALOGUE = `
   import { runCommand } from "./packages/api/src/cli/operator";
@@ -20,19 +21,17 @@ export function loadCatalogue(catalogue: Catalogue) {
   execFileSync("bun", ["-e", LOAD_CATALOGUE], { input: JSON.stringify(catalogue) });
 }
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
-
 export const searchField = (page: Page) => page.getByRole("textbox", { name: "Town or facility" });
 
 export async function searchFor(page: Page, text: string) {
-  await button(page, "Search town or facility").click();
+  await buttonWith(page, "Search town or facility").click();
   await searchField(page).fill(text);
 }
 
 /** From the map, by way of Search. Resolves with the facility's card once it lists its trails. */
 export async function goToFacility(page: Page, name: string) {
   await searchFor(page, name);
-  await button(page, name).first().click();
+  await buttonWith(page, name).first().click();
   const card = page.getByRole("region", { name });
   await expect(card.getByRole("button", { name: /\d km/ }).first()).toBeVisible();
   return card;

@@ -145,7 +145,7 @@ export const account = translated({
     waitForCode: "Vänta lite. Din återställningskod är på väg.",
     codeHeading: "Spara din återställningskod",
     codeBody:
-      "Den är enda vägen in om du glömmer lösenordet. Skriv ner den eller spara den i en lösenordshanterare.",
+      "Den är din enda väg in om du glömmer lösenordet. Skriv ner den eller spara den i en lösenordshanterare.",
     codeShownOnce: "Den visas bara den här gången.",
     codeReplaced: "Den visas bara den här gången. Din gamla kod gäller inte längre.",
     codeSaved: "Jag har sparat den",
@@ -184,7 +184,7 @@ export const account = translated({
     adoptTitle: (count) => `Lägga till ${count} pass i ditt konto?`,
     adoptOffer: (count) => `${count} pass finns bara i telefonen, inte i ditt konto.`,
     adoptBody:
-      "Pass som du spelat in som gäst finns bara i telefonen. Om du lägger till dem förblir de privata: titel, sport, tid och summor laddas upp, men inga GPS-spår.",
+      "Pass som du spelat in som gäst finns bara i telefonen. Om du lägger till dem förblir de privata: rubrik, stil, tidpunkt och siffror laddas upp, men inga GPS-spår.",
     adopt: "Lägg till i mitt konto",
     notNow: "Inte nu",
   },

@@ -69,6 +69,6 @@ export const common = translated({
     justNow: "nyss",
     minutesAgo: (minutes) => `för ${minutes} min sedan`,
     hoursAgo: (hours) => `för ${hours} h sedan`,
-    daysAgo: (days) => `för ${days} d sedan`,
+    daysAgo: (days) => `för ${days} dagar sedan`,
   },
 });

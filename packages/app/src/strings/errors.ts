@@ -33,7 +33,7 @@ const reasons = translated<Record<ErrorCode | "unreachable" | "device", string>>
     too_large: "Det här är för stort för att skickas.",
     invalid: "Servern tog inte emot det här.",
     too_short_to_share: "Pass under 100 m eller 60 s går inte att dela.",
-    report_too_soon: "Du kan rapportera ett spår en gång var tionde minut.",
+    report_too_soon: "Du kan lämna en rapport per spår var tionde minut.",
     throttled: "För många försök. Vänta några minuter och försök igen.",
     internal: "Servern har problem. Försök igen om en stund.",
     unavailable: "Servern är upptagen. Försök igen om en stund.",

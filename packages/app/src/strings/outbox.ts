@@ -50,7 +50,7 @@ export const outbox = translated({
     notSentCount: (count) => `${count} ej skickat`,
     signedOut: "Utloggad",
 
-    title: "Ej skickat",
+    title: "Inte skickat",
     allSent: "Allt är skickat",
     allSentBody: "Det du gör utan täckning väntar här och skickas av sig självt.",
     offline: "Du är offline. Det här skickas av sig självt när du har täckning igen.",
@@ -66,7 +66,7 @@ export const outbox = translated({
       deleteComment: "Radera kommentar",
       follow: "Följ",
       unfollow: "Sluta följa",
-      confirmFollower: "Bekräfta följare",
+      confirmFollower: "Godkänn följare",
       removeFollower: "Ta bort följare",
       block: "Blockera",
       unblock: "Avblockera",

@@ -83,7 +83,7 @@ export const people = translated({
     seesYourMaps: "Ser dina kartor",
     sharedSessions: "Delade pass",
     followToSee: (name) => `Följ ${name} för att se delade pass`,
-    followWaiting: "Passen laddas när servern vet att du följer åkaren.",
+    followWaiting: "Passen visas så snart ändringen har skickats.",
     noSessions: "Inga delade pass än",
     unavailable: "Åkaren är inte tillgänglig",
     unavailableBody: "Kontot finns inte längre, eller så har någon av er blockerat den andra.",

@@ -58,7 +58,7 @@ export const privacy = translated({
     exportDetail: "En JSON-fil med dina pass, GPS-spår och allt du har skrivit",
     partialTitle: "Exporten är ofullständig",
     partialBody:
-      "Det som finns på servern gick inte att hämta. Filen har allt som finns i telefonen, men saknar vilka du följer, dina kommentarer, kudos och skickade rapporter samt GPS-spår från andra telefoner.",
+      "Det som finns på servern gick inte att hämta. Filen har allt som finns i telefonen, men inte vilka du följer, dina kommentarer, kudos och skickade rapporter samt GPS-spår från andra telefoner.",
     exportPartial: "Exportera det som finns här",
 
     deleteAll: "Radera alla data",
@@ -94,9 +94,10 @@ export const privacy = translated({
     whatLeaves: "Det här lämnar telefonen",
     statements: {
       position: "Din position och dina privata GPS-spår stannar här.",
-      private: "När du är inloggad synkas ett privat pass med titel, sport, tid och summor.",
+      private:
+        "När du är inloggad synkas bara rubrik, stil, tidpunkt och siffror för ett privat pass.",
       shared:
-        "När du delar laddas GPS-spåret upp, utan start och mål om du inte väljer att visa dem. Bara följare som du har bekräftat ser kartan.",
+        "När du delar laddas GPS-spåret upp, utan start och mål om du inte väljer att visa dem. Bara följare som du har godkänt ser kartan.",
       reports: "En rapport anger spåret, inte var du stod.",
       tracking: "Ingen reklam, ingen spårning, ingen analys.",
     },

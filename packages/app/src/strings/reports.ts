@@ -44,8 +44,8 @@ export const reports = translated({
     flag: "Flag this report",
   },
   sv: {
-    reportConditions: "Rapportera före",
-    questions: { ski: "Hur är spåret?", rollerski: "Hur är underlaget?" },
+    reportConditions: "Lämna en rapport",
+    questions: { ski: "Hur är föret?", rollerski: "Hur är underlaget?" },
     conditions: {
       excellent: "Utmärkt",
       good: "Bra",

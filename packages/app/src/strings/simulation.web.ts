@@ -10,8 +10,8 @@ export const simulation = translated({
   },
   sv: {
     offer: "Vid skrivbordet? Prova inspelningen med påhittade positioner runt en exempelslinga.",
-    start: "Simulera en tur",
+    start: "Simulera ett pass",
     running: (speedUp) =>
-      `Simulerad tur, inte din position. Första varvet går ${speedUp} gånger så fort som i verkligheten.`,
+      `Simulerat pass, inte din position. Första varvet går ${speedUp} gånger så fort som i verkligheten.`,
   },
 });

@@ -86,7 +86,7 @@ test("closing a report with a note in it asks first", async () => {
   fireEvent.press(await screen.findByLabelText("Report session"));
   fireEvent.changeText(screen.getByLabelText("Details (optional)"), "It shows my house");
   fireEvent.press(screen.getByLabelText("Close"));
-  expect(screen.getByText(/Close again to discard/)).toBeOnTheScreen();
-  fireEvent.press(screen.getByLabelText("Close"));
+  expect(screen.getByText("Discard what you have typed?")).toBeOnTheScreen();
+  fireEvent.press(screen.getByLabelText("Discard"));
   expect(screen.queryByLabelText("Send report")).toBeNull();
 });

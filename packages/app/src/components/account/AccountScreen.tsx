@@ -1,4 +1,3 @@
-import { Tabs } from "expo-router/js-tabs";
 import { useFocusEffect } from "expo-router";
 import { ActivityIndicator } from "react-native";
 import { GroomerSection } from "@/components/grooming/GroomerSection";
@@ -16,13 +15,6 @@ import { LinkRow, RowGroup } from "./Rows";
 import { SignInNotice } from "./SignInNotice";
 import { useExport } from "./useExport";
 
-/** Longer than the tab's name, and must stay clear of the connection state. */
-const HEADER = {
-  headerTitle: strings.account.title,
-  headerTitleAlign: "left",
-  headerTitleAllowFontScaling: false,
-} as const;
-
 const refreshAccount = () => void credentials.refresh();
 
 export function AccountScreen() {
@@ -34,7 +26,6 @@ export function AccountScreen() {
 
   return (
     <Screen>
-      <Tabs.Screen options={HEADER} />
       <SignInNotice />
       {user ? <ProfileCard user={user} /> : <GuestCard />}
       {user && <GuestSessionsOffer />}

@@ -14,6 +14,7 @@ interface CountButtonProps {
   count: number;
   label: string;
   isLit?: boolean;
+  repeatable?: boolean;
   testID: string;
   onPress: () => void;
 }
@@ -65,6 +66,7 @@ export function Reactions({ session, onComments, tellsOfComments }: Props) {
           count={kudosCount}
           label={kudosLabel(kudosCount)}
           isLit={gaveKudos}
+          repeatable={!isMine}
           onPress={() => (isMine ? openKudos(session.id) : setKudos(session, !gaveKudos))}
         />
         <CountButton

@@ -43,6 +43,7 @@ export function TimeStepper({ time, onChange }: Props) {
               icon="remove"
               label={label}
               spokenLabel={grooming.earlier(label)}
+              repeatable
               onPress={() => step(-ms)}
               style={tw`flex-1`}
             />
@@ -52,6 +53,7 @@ export function TimeStepper({ time, onChange }: Props) {
               label={label}
               spokenLabel={grooming.later(label)}
               disabled={time === null}
+              repeatable
               onPress={() => step(ms)}
               style={tw`flex-1`}
             />

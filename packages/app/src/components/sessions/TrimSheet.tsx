@@ -39,6 +39,7 @@ function TrimEnd({ name, times, index, onMove }: EndProps) {
         <IconButton
           icon="remove-circle-outline"
           label={sessions.earlier(name)}
+          repeatable
           onPress={() => onMove(index - step)}
         />
         <Slider
@@ -57,6 +58,7 @@ function TrimEnd({ name, times, index, onMove }: EndProps) {
         <IconButton
           icon="add-circle-outline"
           label={sessions.later(name)}
+          repeatable
           onPress={() => onMove(index + step)}
         />
       </View>

@@ -7,6 +7,7 @@ import { useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { RecoveryPrompt } from "@/components/recording/Interrupted";
+import { DoubleTapShield } from "@/components/ui";
 import { queryClient } from "@/queries/client";
 import { keepInStep, loadFromPhone } from "@/services/startup";
 import { useConfirmation } from "@/stores/confirmation";
@@ -50,6 +51,7 @@ export function AppRoot() {
           <RecoveryPrompt />
           <ToastHost />
           <ConfirmationHost />
+          <DoubleTapShield />
         </QueryClientProvider>
       )}
     </GestureHandlerRootView>

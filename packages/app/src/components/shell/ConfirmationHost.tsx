@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import { useEffect } from "react";
 import { BackHandler, Keyboard, Platform, ScrollView, View } from "react-native";
 import { Button, Card, Text } from "@/components/ui";
@@ -9,6 +10,10 @@ import { useLook } from "@/theme";
 export function ConfirmationHost() {
   const { tw } = useLook();
   const question = useConfirmation((state) => state.open);
+
+  // A question is about the screen under it, which a link or the browser's Back can take away.
+  const pathname = usePathname();
+  useEffect(() => () => useConfirmation.getState().open?.answer(false), [pathname]);
 
   useEffect(() => {
     if (!question) return;

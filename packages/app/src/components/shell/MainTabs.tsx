@@ -21,6 +21,7 @@ const LABEL = {
 function tabOptions(title: string, icon: IconName, hasNews = false) {
   return {
     title,
+    tabBarLabel: title,
     tabBarAccessibilityLabel: hasNews ? `${title}, ${strings.feed.unreadActivity}` : title,
     tabBarIcon: ({ focused }: { focused: boolean }) => (
       <UnreadDot isShown={hasNews}>
@@ -52,7 +53,13 @@ export function MainTabs() {
       <Tabs.Screen name="feed" options={tabOptions(tabs.feed, "people-outline", hasUnread)} />
       <Tabs.Screen name="record" options={tabOptions(tabs.record, "radio-button-on-outline")} />
       <Tabs.Screen name="sessions" options={tabOptions(tabs.sessions, "stats-chart-outline")} />
-      <Tabs.Screen name="account" options={tabOptions(tabs.account, "person-circle-outline")} />
+      <Tabs.Screen
+        name="account"
+        options={{
+          ...tabOptions(tabs.account, "person-circle-outline"),
+          title: strings.account.title,
+        }}
+      />
     </Tabs>
   );
 }

@@ -1,3 +1,4 @@
+import { useSegments } from "expo-router";
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,11 +8,12 @@ import { useLook } from "@/theme";
 
 const SHOWN_MS = 3500;
 const ERROR_SHOWN_MS = 7000;
-const CLEAR_OF_TAB_BAR = 88;
 
+/** Lies over the header's title, since every screen has its main controls at the bottom. */
 export function ToastHost() {
   const { tw } = useLook();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const hasBackButton = useSegments()[0] !== "(tabs)";
   const toast = useToast((state) => state.toast);
 
   useEffect(() => {
@@ -28,9 +30,11 @@ export function ToastHost() {
     <View
       role="status"
       pointerEvents="none"
-      style={[tw`absolute inset-x-4 items-center`, { bottom: bottom + CLEAR_OF_TAB_BAR }]}
+      style={[tw`absolute right-2 left-${hasBackButton ? 12 : 2} items-center`, { top: top + 6 }]}
     >
-      <View style={tw`max-w-full flex-row items-center gap-2 rounded-card bg-ink px-4 py-3`}>
+      <View
+        style={tw`min-h-12 w-full max-w-2xl flex-row items-center gap-2 rounded-card bg-ink px-4 py-2`}
+      >
         <Icon name={toast.isError ? "alert-circle" : "checkmark-circle"} color="page" />
         <Text variant="strong" color="page" style={tw`shrink`}>
           {toast.text}

@@ -20,6 +20,7 @@ interface Props {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  repeatable?: boolean;
   /** Read out instead of the label, where the label alone would be ambiguous. */
   spokenLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -33,6 +34,7 @@ export function Button({ label, variant = "primary", size = "regular", icon, ...
     <Touchable
       onPress={() => props.onPress()}
       disabled={props.disabled || props.busy}
+      repeatable={props.repeatable}
       aria-label={props.spokenLabel ?? label}
       aria-busy={props.busy}
       style={[

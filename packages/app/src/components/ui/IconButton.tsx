@@ -10,6 +10,7 @@ interface Props {
   /** A round button that floats over the map. */
   floating?: boolean;
   disabled?: boolean;
+  repeatable?: boolean;
 }
 
 export function IconButton({ icon, label, color, floating, ...rest }: Props) {

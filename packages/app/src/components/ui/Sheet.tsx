@@ -4,6 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-g
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import * as strings from "@/strings";
 import { useLook } from "@/theme";
+import { DoubleTapShield } from "./DoubleTapShield";
 import { IconButton } from "./IconButton";
 import { KeyboardSafe } from "./KeyboardSafe";
 import { Text } from "./Text";
@@ -64,6 +65,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
             {footer ? <View style={tw`gap-2 px-4 pt-4`}>{footer}</View> : null}
           </View>
         </KeyboardSafe>
+        <DoubleTapShield />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -2,6 +2,7 @@ export { Button } from "./Button";
 export { Card } from "./Card";
 export { CheckRow } from "./CheckRow";
 export { Chips } from "./Chips";
+export { DoubleTapShield } from "./DoubleTapShield";
 export { DraftSheet } from "./DraftSheet";
 export { EmptyState } from "./EmptyState";
 export { Figure } from "./Figure";
