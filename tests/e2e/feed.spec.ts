@@ -63,6 +63,17 @@ test("kudos given offline shows at once, outlives a restart, and lands", async (
   expect((await onServer(bjorn, session)).kudosCount).toBe(1);
 });
 
+test("after a restart, a saved list catches up with the server", async ({
+  page,
+  friends: { anna, bjorn },
+}) => {
+  await openAs(page, anna, "/feed");
+  await expect.poll(() => offlineCopy(page)).toContain("Evening laps");
+  await shareSession(bjorn, "Morning laps");
+  await page.reload();
+  await expect(shown(page, "Morning laps")).toBeVisible();
+});
+
 test("after a restart with no signal, a session opens from its card", async ({
   page,
   friends: { anna },

@@ -95,7 +95,7 @@ test("followers are confirmed and removed from their list", async ({
   const cecilia = await newSkier("Cecilia Test");
   await follow(cecilia, bjorn, { confirmed: false });
   await openAs(page, bjorn, "/people");
-  await page.getByRole("button", { name: "Followers 1 new" }).click();
+  await page.getByRole("link", { name: "Followers 1 new" }).click();
   await button(page, "Confirm Cecilia Test").click();
   await button(page, "Remove Anna Test").click();
   await answer(page, "Remove");

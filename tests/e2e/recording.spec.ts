@@ -217,3 +217,13 @@ test("a question goes with the screen that asked it", async ({ page }) => {
   await expect(page.getByRole("alertdialog")).toHaveCount(0);
   await expect(shown(page, "Your session is not saved yet")).toBeVisible();
 });
+
+test("the summary's address leads back to a session that is still running", async ({ page }) => {
+  await startRecording(page);
+  await button(page, "Stop").click();
+  await button(page, "Resume").click();
+  await expect(button(page, "Pause")).toBeVisible();
+  await page.goForward();
+  await button(page, "Open the recording").click();
+  await expect(button(page, "Pause")).toBeVisible();
+});

@@ -9,6 +9,11 @@ const PASSWORD = "a long test password";
 /** Every journey also proves that nothing crashed and that no other host was asked for anything. */
 function watch(page: Page, baseURL: string, problems: string[]) {
   page.on("pageerror", (error) => problems.push(`Uncaught: ${error.message}`));
+  // The app checks what it sends, so a read that the server calls invalid is the app's fault.
+  page.on("response", (response) => {
+    if (response.status() === 422 && response.request().method() === "GET")
+      problems.push(`Invalid ${response.url()}`);
+  });
   page.on("request", (request) => {
     const url = request.url();
     if (/^(https?|wss?):/.test(url) && !url.startsWith(`${baseURL}/`))

@@ -3,7 +3,8 @@ import type { InfiniteData } from "@tanstack/react-query";
 
 /** Spread into `infiniteQueryOptions` for any list of the API. */
 export const BY_CURSOR = {
-  initialPageParam: undefined as string | undefined,
+  // Not undefined, which the saved copy would bring back as null.
+  initialPageParam: "",
   getNextPageParam: ({ nextCursor }: { nextCursor: string | null }) => nextCursor ?? undefined,
 };
 

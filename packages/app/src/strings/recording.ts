@@ -84,7 +84,7 @@ export const recording = translated({
     mapLabel: "Karta över passet hittills",
     followMe: "Följ min position",
     openRecording: "Öppna inspelningen",
-    openSummary: "Öppna sammanfattningen",
+    openSummary: "Visa passet",
     stoppedTitle: "Ditt pass är inte sparat än",
     stoppedBody: "Det ligger kvar i telefonen tills du sparar eller slänger det.",
     gps: {

@@ -32,6 +32,7 @@ export const sessions = translated({
     discard: "Discard",
     discardTitle: "Discard this session?",
     discardBody: "It has not been saved, and cannot be brought back.",
+    notStopped: "Your session has not been stopped yet",
     nothingToSave: "No session is waiting to be saved",
     toSessions: "Go to My sessions",
 
@@ -112,6 +113,7 @@ export const sessions = translated({
     discard: "Släng",
     discardTitle: "Slänga passet?",
     discardBody: "Det är inte sparat och går inte att få tillbaka.",
+    notStopped: "Ditt pass är inte stoppat än",
     nothingToSave: "Inget pass väntar på att sparas",
     toSessions: "Gå till Mina pass",
 

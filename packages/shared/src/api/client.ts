@@ -37,7 +37,8 @@ function fillPath(path: string, { params = {}, query = {} }: AnyInput): string {
   );
   const search = new URLSearchParams();
   for (const [key, value] of Object.entries(query)) {
-    if (value !== undefined) search.set(key, String(value));
+    const text = String(value ?? "");
+    if (text) search.set(key, text);
   }
   const searchText = search.toString();
   return searchText ? `${filled}?${searchText}` : filled;

@@ -1,6 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { ActivityIndicator } from "react-native";
 import { GroomerSection } from "@/components/grooming/GroomerSection";
+import { PeopleLinks } from "@/components/people/PeopleLinks";
 import { ListRow, Screen } from "@/components/ui";
 import { credentials } from "@/services/api";
 import { useUser } from "@/stores/account";
@@ -30,14 +31,7 @@ export function AccountScreen() {
       {user ? <ProfileCard user={user} /> : <GuestCard />}
       {user && <GuestSessionsOffer />}
 
-      {user && (
-        <RowGroup title={account.people}>
-          <LinkRow href="/people" icon="search-outline" title={account.findSkiers} />
-          <LinkRow href="/following" icon="person-add-outline" title={account.following} />
-          <LinkRow href="/followers" icon="people-outline" title={account.followers} />
-          <LinkRow href="/blocked" icon="ban-outline" title={account.blocked} />
-        </RowGroup>
-      )}
+      {user && <PeopleLinks withSearch />}
 
       {user && <GroomerSection />}
 

@@ -3,12 +3,11 @@ import { passwordBody, type Account } from "@ski/shared";
 import { Redirect, useNavigation } from "expo-router";
 import { useForm } from "react-hook-form";
 import { goBack } from "@/components/shell/navigation";
-import { FormField } from "@/components/ui";
 import { credentials } from "@/services/api";
 import { useUser } from "@/stores/account";
 import { showToast } from "@/stores/toast";
 import * as strings from "@/strings";
-import { PasswordField, THEN_NEXT, VERBATIM } from "./fields";
+import { PasswordField, VerbatimField } from "./fields";
 import { FormCard } from "./FormCard";
 import { SignInNotice } from "./SignInNotice";
 import { useSubmit } from "./useSubmit";
@@ -40,7 +39,7 @@ function PasswordForm({ user }: { user: Account }) {
       {...sending}
     >
       <SignInNotice />
-      <FormField
+      <VerbatimField
         control={form.control}
         name="currentPassword"
         label={account.currentPassword}
@@ -48,8 +47,6 @@ function PasswordForm({ user }: { user: Account }) {
         autoComplete="current-password"
         secureTextEntry
         onSubmitEditing={() => form.setFocus("newPassword")}
-        {...VERBATIM}
-        {...THEN_NEXT}
       />
       <PasswordField
         isNew

@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { recoverBody } from "@ski/shared";
 import { useForm } from "react-hook-form";
-import { Button, FormField } from "@/components/ui";
+import { Button } from "@/components/ui";
 import { access } from "@/services/account";
 import * as strings from "@/strings";
-import { PasswordField, THEN_NEXT, UsernameField, VERBATIM } from "./fields";
+import { PasswordField, UsernameField, VerbatimField } from "./fields";
 import { FormCard } from "./FormCard";
 import type { StepProps } from "./steps";
 import { useCodeRequest } from "./useCodeRequest";
@@ -46,14 +46,12 @@ export function RecoverForm({ username, goTo, onEntered }: StepProps) {
         name="username"
         onSubmitEditing={() => form.setFocus("recoveryCode")}
       />
-      <FormField
+      <VerbatimField
         control={form.control}
         name="recoveryCode"
         label={account.recoveryCode}
         rule={account.recoveryCodeMissing}
         onSubmitEditing={() => form.setFocus("newPassword")}
-        {...VERBATIM}
-        {...THEN_NEXT}
         autoCapitalize="characters"
       />
       <PasswordField

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ComponentProps } from "react";
 import type { Control, FieldValues, Path } from "react-hook-form";
 import { View } from "react-native";
 import { CheckRow, FormField } from "@/components/ui";
@@ -18,19 +18,24 @@ interface Props<Values extends FieldValues, Output> {
 /** The return key moves on to the next field, and the keyboard stays. */
 export const THEN_NEXT = { returnKeyType: "next", submitBehavior: "submit" } as const;
 
+/** Taken as typed, and followed by another field. */
+export function VerbatimField<Values extends FieldValues, Output>(
+  props: ComponentProps<typeof FormField<Values, Output>>,
+) {
+  return <FormField {...VERBATIM} {...THEN_NEXT} {...props} />;
+}
+
 export function UsernameField<Values extends FieldValues, Output>({
   isNew,
   ...rest
 }: Props<Values, Output>) {
   const { account } = strings;
   return (
-    <FormField
+    <VerbatimField
       label={account.username}
       hint={isNew ? account.usernameRule : undefined}
       rule={isNew ? account.usernameRule : account.usernameMissing}
       autoComplete="username"
-      {...VERBATIM}
-      {...THEN_NEXT}
       {...rest}
     />
   );

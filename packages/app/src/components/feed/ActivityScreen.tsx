@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { Avatar } from "@/components/people/Avatar";
 import { ConfirmFollowerButton } from "@/components/people/buttons";
 import { openPerson } from "@/components/people/PersonLink";
-import { SignedInOnly } from "@/components/people/SignedInOnly";
-import { EmptyState, Icon, Notice, PagedList, Screen, Text, Touchable } from "@/components/ui";
+import { SignedInList } from "@/components/people/SignedInOnly";
+import { EmptyState, Icon, Notice, PagedList, Text, Touchable } from "@/components/ui";
 import { reloadActivity, useActivity } from "@/queries/activity";
 import { useNewFollowers } from "@/queries/people";
 import { markActivitySeen } from "@/services/feed/actions";
@@ -79,30 +79,26 @@ function ActivityList() {
   const mayConfirm = ({ kind, actor }: Activity) =>
     kind === "follow" && newFollowers.some(({ id }) => id === actor.id);
   return (
-    <Screen title={feed.activity} scroll={false}>
-      <PagedList
-        query={query}
-        items={events}
-        renderItem={(event) => (
-          <ActivityRow event={event} mayConfirm={mayConfirm(event)} now={now} />
-        )}
-        onRefresh={reloadActivity}
-        empty={
-          <EmptyState
-            icon="notifications-outline"
-            title={feed.noActivity}
-            body={feed.noActivityBody}
-          />
-        }
-      />
-    </Screen>
+    <PagedList
+      query={query}
+      items={events}
+      renderItem={(event) => <ActivityRow event={event} mayConfirm={mayConfirm(event)} now={now} />}
+      onRefresh={reloadActivity}
+      empty={
+        <EmptyState
+          icon="notifications-outline"
+          title={feed.noActivity}
+          body={feed.noActivityBody}
+        />
+      }
+    />
   );
 }
 
 export function ActivityScreen() {
   return (
-    <SignedInOnly title={strings.feed.activity} reason="activity">
+    <SignedInList title={strings.feed.activity} reason="activity">
       {() => <ActivityList />}
-    </SignedInOnly>
+    </SignedInList>
   );
 }

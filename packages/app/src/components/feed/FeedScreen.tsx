@@ -1,8 +1,8 @@
 import { router, useFocusEffect } from "expo-router";
 import { View } from "react-native";
 import { FindSkiersButton } from "@/components/people/buttons";
-import { SignedInOnly } from "@/components/people/SignedInOnly";
-import { EmptyState, Icon, PagedList, QueryStatus, Screen, Text, Touchable } from "@/components/ui";
+import { SignedInList } from "@/components/people/SignedInOnly";
+import { EmptyState, Icon, PagedList, QueryStatus, Text, Touchable } from "@/components/ui";
 import { useHasUnreadActivity } from "@/queries/activity";
 import { refreshStaleFeed, reloadFeedFromTop, useFeed } from "@/queries/feed";
 import { useFollowing } from "@/queries/people";
@@ -62,19 +62,17 @@ function Feed() {
   const { query, cards } = useFeed();
   useFocusEffect(refreshStaleFeed);
   return (
-    <Screen scroll={false}>
-      <PagedList
-        query={query}
-        items={cards}
-        renderItem={(card) => <FeedCard session={card} />}
-        header={<Shortcuts />}
-        empty={<EmptyFeed />}
-        onRefresh={reloadFeedFromTop}
-      />
-    </Screen>
+    <PagedList
+      query={query}
+      items={cards}
+      renderItem={(card) => <FeedCard session={card} />}
+      header={<Shortcuts />}
+      empty={<EmptyFeed />}
+      onRefresh={reloadFeedFromTop}
+    />
   );
 }
 
 export function FeedScreen() {
-  return <SignedInOnly reason="feed">{() => <Feed />}</SignedInOnly>;
+  return <SignedInList reason="feed">{() => <Feed />}</SignedInList>;
 }

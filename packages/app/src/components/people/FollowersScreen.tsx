@@ -1,11 +1,11 @@
 import type { Account, Relation } from "@ski/shared";
-import { EmptyState, IconButton, Notice, PagedList, Screen } from "@/components/ui";
+import { EmptyState, IconButton, Notice, PagedList } from "@/components/ui";
 import { useFollowers } from "@/queries/people";
 import { askToRemoveFollower } from "@/services/people/actions";
 import * as strings from "@/strings";
 import { ConfirmFollowerButton } from "./buttons";
 import { PersonRow } from "./PersonRow";
-import { SignedInOnly } from "./SignedInOnly";
+import { SignedInList } from "./SignedInOnly";
 
 function FollowerRow({ person }: { person: Relation }) {
   const { people } = strings;
@@ -25,26 +25,24 @@ function FollowerRow({ person }: { person: Relation }) {
 
 function Followers({ me }: { me: Account }) {
   const { query, people } = useFollowers();
-  const { followers, followersIntro, noFollowers, yourUsername } = strings.people;
+  const { followersIntro, noFollowers, yourUsername } = strings.people;
   return (
-    <Screen title={followers} scroll={false}>
-      <PagedList
-        query={query}
-        items={people}
-        renderItem={(person) => <FollowerRow person={person} />}
-        header={<Notice icon="lock-closed-outline" text={followersIntro} />}
-        empty={
-          <EmptyState icon="people-outline" title={noFollowers} body={yourUsername(me.username)} />
-        }
-      />
-    </Screen>
+    <PagedList
+      query={query}
+      items={people}
+      renderItem={(person) => <FollowerRow person={person} />}
+      header={<Notice icon="lock-closed-outline" text={followersIntro} />}
+      empty={
+        <EmptyState icon="people-outline" title={noFollowers} body={yourUsername(me.username)} />
+      }
+    />
   );
 }
 
 export function FollowersScreen() {
   return (
-    <SignedInOnly title={strings.people.followers} reason="people">
+    <SignedInList title={strings.people.followers} reason="people">
       {(me) => <Followers me={me} />}
-    </SignedInOnly>
+    </SignedInList>
   );
 }

@@ -1,25 +1,14 @@
 import { LIMITS, type Account } from "@ski/shared";
-import { router } from "expo-router";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useDebounce } from "use-debounce";
-import {
-  EmptyState,
-  Icon,
-  ListRow,
-  PagedList,
-  Pill,
-  Screen,
-  Section,
-  Spinner,
-  Text,
-  TextField,
-} from "@/components/ui";
-import { useNewFollowers, usePeopleSearch } from "@/queries/people";
+import { EmptyState, PagedList, Spinner, Text, TextField } from "@/components/ui";
+import { usePeopleSearch } from "@/queries/people";
 import * as strings from "@/strings";
 import { useLook } from "@/theme";
+import { PeopleLinks } from "./PeopleLinks";
 import { FollowRow } from "./PersonRow";
-import { SignedInOnly } from "./SignedInOnly";
+import { SignedInList } from "./SignedInOnly";
 
 const TYPING_PAUSE_MS = 200;
 
@@ -47,8 +36,6 @@ function Matches({ text }: { text: string }) {
 function MyPeople({ me }: { me: Account }) {
   const { tw } = useLook();
   const { people } = strings;
-  const waiting = useNewFollowers().length;
-  const chevron = <Icon name="chevron-forward" color="muted" />;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -57,35 +44,7 @@ function MyPeople({ me }: { me: Account }) {
       <Text variant="meta" color="muted">
         {people.yourUsername(me.username)}
       </Text>
-      <Section title={people.yourPeople}>
-        <View>
-          <ListRow
-            icon="eye-outline"
-            title={people.following}
-            trailing={chevron}
-            onPress={() => router.push("/following")}
-          />
-          <ListRow
-            icon="people-outline"
-            title={people.followers}
-            trailing={
-              <>
-                <View>
-                  {waiting > 0 && <Pill tone="good" label={people.newFollowers(waiting)} />}
-                </View>
-                {chevron}
-              </>
-            }
-            onPress={() => router.push("/followers")}
-          />
-          <ListRow
-            icon="ban-outline"
-            title={people.blocked}
-            trailing={chevron}
-            onPress={() => router.push("/blocked")}
-          />
-        </View>
-      </Section>
+      <PeopleLinks />
     </ScrollView>
   );
 }
@@ -95,7 +54,7 @@ function PeopleSearch({ me }: { me: Account }) {
   const [typed, setTyped] = useState("");
   const text = typed.trim();
   return (
-    <Screen title={strings.people.find} scroll={false}>
+    <>
       <View style={tw`w-full max-w-2xl self-center px-4 pt-4`}>
         <TextField
           label={strings.people.searchLabel}
@@ -109,14 +68,14 @@ function PeopleSearch({ me }: { me: Account }) {
         />
       </View>
       {text ? <Matches text={text} /> : <MyPeople me={me} />}
-    </Screen>
+    </>
   );
 }
 
 export function PeopleScreen() {
   return (
-    <SignedInOnly title={strings.people.find} reason="people">
+    <SignedInList title={strings.people.find} reason="people">
       {(me) => <PeopleSearch me={me} />}
-    </SignedInOnly>
+    </SignedInList>
   );
 }

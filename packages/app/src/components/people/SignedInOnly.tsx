@@ -23,6 +23,22 @@ export function SignedInOnly(props: Props & { children: (me: Account) => ReactNo
   );
 }
 
+/** The same, for a screen that is a list, which scrolls by itself. */
+export function SignedInList({
+  children,
+  ...gate
+}: Props & { children: (me: Account) => ReactNode }) {
+  return (
+    <SignedInOnly {...gate}>
+      {(me) => (
+        <Screen title={gate.title} scroll={false}>
+          {children(me)}
+        </Screen>
+      )}
+    </SignedInOnly>
+  );
+}
+
 export function ToFeedButton() {
   return <Button label={strings.feed.toFeed} onPress={() => router.dismissTo("/feed")} />;
 }

@@ -1,6 +1,6 @@
 import { modeOfSport } from "@ski/shared";
 import { useEffect, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Button, Notice, Screen } from "@/components/ui";
 import { pauseRecording, resumeRecording, stopRecording } from "@/services/recording/actions";
 import type { Recording } from "@/services/recording/createRecorder";
@@ -13,16 +13,13 @@ import { GpsNotice, StorageNotice } from "./notices";
 import { SimulationNotice } from "./Simulation";
 import { StatusPills } from "./StatusPills";
 
-const MAX_FONT_SCALE_IN_A_ROW = 1.4;
-
 /** Far apart, so that a glove meant for one cannot land on the other. */
 function Controls({ isPaused }: { isPaused: boolean }) {
   const { tw } = useLook();
   const texts = strings.recording;
-  const isSideBySide = useWindowDimensions().fontScale <= MAX_FONT_SCALE_IN_A_ROW;
-  const button = isSideBySide && tw`flex-1 flex-col gap-0 px-1`;
+  const button = tw`flex-1 flex-col gap-0 px-1`;
   return (
-    <View style={isSideBySide ? tw`flex-row gap-12` : tw`gap-8`}>
+    <View style={tw`flex-row gap-12`}>
       <Button
         size="glove"
         variant={isPaused ? "primary" : "secondary"}

@@ -6,6 +6,9 @@ import * as strings from "@/strings";
 import { useLook } from "@/theme";
 import { GPS_TONES } from "./gpsTones";
 
+/** Larger text would spill over the figures when the map is at its smallest. */
+const LARGEST_TEXT = 1.3;
+
 /** Laid over the top of the live map. */
 export function StatusPills({ recording }: { recording: Recording }) {
   const { tw } = useLook();
@@ -19,12 +22,14 @@ export function StatusPills({ recording }: { recording: Recording }) {
       style={tw`absolute inset-x-3 top-3 flex-row flex-wrap justify-between gap-2`}
     >
       <Pill
+        largestText={LARGEST_TEXT}
         tone={isPaused ? "warning" : "good"}
         icon={isPaused ? "pause" : "radio-button-on"}
         label={`${strings.recording.status[status]} · ${strings.common.sports[sport]}`}
       />
       {!isInterrupted && (
         <Pill
+          largestText={LARGEST_TEXT}
           tone={GPS_TONES[gps]}
           icon={gps === "good" ? "navigate" : "navigate-outline"}
           label={strings.recording.gps[gps]}

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button, EmptyState, ListRow, QueryStatus, Screen, Section, Text } from "@/components/ui";
 import { useReview } from "@/queries/review";
 import { recorder } from "@/services/recording";
-import { discardRecording, resumeRecording } from "@/services/recording/actions";
+import { discardRecording, resumeRecording, showRecordTab } from "@/services/recording/actions";
 import type { Recording } from "@/services/recording/createRecorder";
 import { defaultTitle } from "@/services/sessions/titles";
 import { useUser } from "@/stores/account";
@@ -102,8 +102,15 @@ export function SummaryScreen() {
   return (
     <Screen title={sessions.summary}>
       {isFocused && (
-        <EmptyState icon="checkmark-circle-outline" title={sessions.nothingToSave}>
-          <Button label={sessions.toSessions} onPress={() => router.dismissTo("/sessions")} />
+        <EmptyState
+          icon={recording ? "radio-button-on" : "checkmark-circle-outline"}
+          title={recording ? sessions.notStopped : sessions.nothingToSave}
+        >
+          {recording ? (
+            <Button label={strings.recording.openRecording} onPress={showRecordTab} />
+          ) : (
+            <Button label={sessions.toSessions} onPress={() => router.dismissTo("/sessions")} />
+          )}
         </EmptyState>
       )}
     </Screen>

@@ -51,7 +51,13 @@ export function Button({ label, variant = "primary", size = "regular", icon, ...
       ) : (
         icon && <Icon name={icon} color={text} size={isGlove ? 28 : 20} />
       )}
-      <Text variant={isGlove ? "title" : "strong"} color={text} style={tw`shrink text-center`}>
+      <Text
+        variant={isGlove ? "title" : "strong"}
+        color={text}
+        // Large already; more would leave a small phone no room for the figures.
+        maxFontSizeMultiplier={isGlove ? 1.4 : undefined}
+        style={tw`shrink text-center`}
+      >
         {label}
       </Text>
     </Touchable>

@@ -7,9 +7,11 @@ interface Props {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** How many times the system may enlarge the label. */
+  largestText?: number;
 }
 
-export function Pill({ label, tone = "neutral", icon }: Props) {
+export function Pill({ label, tone = "neutral", icon, largestText }: Props) {
   const { tw } = useLook();
   const { ground, text } = TONES[tone];
   return (
@@ -17,7 +19,7 @@ export function Pill({ label, tone = "neutral", icon }: Props) {
       style={tw`max-w-full flex-row items-center gap-1 self-start rounded-full bg-${ground} px-2.5 py-1`}
     >
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Text variant="small" color={text} style={tw`shrink`}>
+      <Text maxFontSizeMultiplier={largestText} variant="small" color={text} style={tw`shrink`}>
         {label}
       </Text>
     </View>

@@ -3,8 +3,10 @@ import { useLocalSearchParams } from "expo-router";
 import { View } from "react-native";
 import { ReportChips } from "@/components/reports/ReportChips";
 import { TrailReports } from "@/components/reports/TrailReports";
+import { NotFoundScreen } from "@/components/shell/NotFoundScreen";
 import { Button, Figure, Notice, QueryStatus, Screen, Text } from "@/components/ui";
 import { useTrail } from "@/queries/catalogue";
+import { isGone } from "@/queries/gone";
 import { useLatestGrooming } from "@/queries/latestGrooming";
 import { startRecording } from "@/services/recording/actions";
 import { trailPlace } from "@/services/trails";
@@ -70,6 +72,7 @@ function Detail({ trail }: { trail: Trail }) {
 export function TrailScreen() {
   const query = useTrail(useLocalSearchParams<{ id: string }>().id);
   if (query.data) return <Detail trail={query.data} />;
+  if (isGone(query.error)) return <NotFoundScreen />;
   return (
     <Screen title={strings.trails.titles.ski}>
       <QueryStatus query={query} />
