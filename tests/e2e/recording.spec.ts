@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { FALUN, installGps, straightRun } from "./support/gps";
-import { answer, button, openTab, shown } from "./support/locators";
+import { button, openTab, shown } from "./support/locators";
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

@@ -111,7 +111,7 @@ test("a lit track says that it may not be skied, and that its line is not known"
 
 test("a link to a trail that does not exist says so", async () => {
   await renderApp("/trail/no-such-trail");
-  await screen.findByText(/This has been removed/);
+  await screen.findByText("There is nothing here");
 });
 
 test("the rollerski first run asks for location and suggests the nearest route", async () => {
