@@ -2,7 +2,7 @@ import { readGpx, summariseTrack, writeGpx } from "@ski/shared/track";
 import { readFileSync } from "node:fs";
 import { expect, openAs, test } from "./support/fixtures";
 import { installGps, straightRun } from "./support/gps";
-import { importFile, recordSession, sessionRows } from "./support/sessions";
+import { importFile, recordSession, sessionRows, storedLogs } from "./support/sessions";
 import { button, byTestId, openTab, shown } from "./support/locators";
 
 const HOUR = 3600_000;
@@ -29,6 +29,7 @@ test("Stop can be taken back, and leaving the summary loses nothing", async ({ p
   await button(page, "Resume").click();
   await gps.play(run.slice(200));
   await button(page, "Stop").click();
+  await expect.poll(() => storedLogs(page)).toMatch(/"stop".*"stop"/s);
   await page.reload();
   await expect(byTestId(page, "distance")).toHaveText("1.60 km");
   await expect(page.getByLabel("Title")).toHaveValue("Intervals");

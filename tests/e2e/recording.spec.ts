@@ -1,6 +1,7 @@
 import { expect, test } from "./support/fixtures";
 import { FALUN, installGps, straightRun } from "./support/gps";
 import { button, openTab, shown } from "./support/locators";
+import { storedLogs } from "./support/sessions";
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -14,18 +15,6 @@ async function startRecording(page) {
   await button(page, "Start recording").click();
   return gps;
 }
-
-/** The logs that the recorder has on disk, joined. */
-const storedLogs = (page) =>
-  page.evaluate(async () => {
-    const answer = (request) =>
-      new Promise((done) => (request.onsuccess = () => done(request.result)));
-    const database = await answer(indexedDB.open("files"));
-    const chunks = await answer(database.transaction("chunks").objectStore("chunks").getAll());
-    return chunks
-      .flatMap(({ path, content }) => (path.startsWith("recording/") ? content : []))
-      .join("");
-  });
 
 const storedFixes = async (page) => (await storedLogs(page)).split('"lat"').length - 1;
 

@@ -20,3 +20,15 @@ export async function importFile(page: Page, text: string, name = "activity.gpx"
     await choosing
   ).setFiles({ name, mimeType: "application/gpx+xml", buffer: Buffer.from(text) });
 }
+
+/** The logs that the recorder has on disk, joined. */
+export const storedLogs = (page: Page): Promise<string> =>
+  page.evaluate(async () => {
+    const answer = (request) =>
+      new Promise((done) => (request.onsuccess = () => done(request.result)));
+    const database = await answer(indexedDB.open("files"));
+    const chunks = await answer(database.transaction("chunks").objectStore("chunks").getAll());
+    return chunks
+      .flatMap(({ path, content }) => (path.startsWith("recording/") ? content : []))
+      .join("");
+  });
