@@ -18,7 +18,3 @@ export const overwrite = (file: File, content: string | Uint8Array): void =>
   put(file, FileMode.Truncate, content);
 
 export const appendTo = (file: File, text: string): void => put(file, FileMode.Append, text);
-
-/** iOS refuses a whole file for one byte that is not UTF-8. The decoder does not, but is slow. */
-export const textOf = (file: File): Promise<string> =>
-  file.text().catch(async () => new TextDecoder().decode(await file.bytes()));

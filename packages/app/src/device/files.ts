@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { appendTo, overwrite, textOf } from "./fileContent";
+import { appendTo, overwrite } from "./fileContent";
 import type { FileStore } from "./types";
 
 const root = () => new Directory(Paths.document, "data");
@@ -8,7 +8,7 @@ const fileAt = (path: string) => new File(root(), path);
 export const files: FileStore = {
   async readText(path) {
     const file = fileAt(path);
-    return file.exists ? textOf(file) : null;
+    return file.exists ? file.text() : null;
   },
   async readBytes(path) {
     const file = fileAt(path);
