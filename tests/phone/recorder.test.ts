@@ -42,6 +42,16 @@ describe("delivery", () => {
     expect(recorder.summary().track.map((segment) => segment.length)).toEqual([8, 8]);
   });
 
+  test("the saved elapsed time is the timer's, with the waits for GPS at both ends", async () => {
+    const { world, app, recorder } = await started();
+    world.now += 60_000;
+    await app.deliver(world.ski(100));
+    world.now += 40_000;
+    await recorder.stop();
+    await app.save();
+    expect(app.library.visible()).toMatchObject([{ elapsedSec: 200, movingSec: 99 }]);
+  });
+
   test("a cached fix from before Start is no part of the track, and no sign of GPS", async () => {
     const { world, app, recorder } = await started();
     await app.deliver([{ t: world.now - 5000, lat: 60.599, lon: 15.6, acc: 5 }]);

@@ -193,7 +193,11 @@ export function createRecorder({ files, location, now, newId, isSaved }: Depende
     close: () => inTurn(closeOpen),
 
     opened: (): Recording | null => recording,
-    summary: (): TrackSummary => track.summary(),
+    /** Its elapsed time is the timer's, which also ran while there was no GPS. */
+    summary(): TrackSummary {
+      const summary = track.summary();
+      return { ...summary, elapsedSec: Math.max(summary.elapsedSec, track.totals().elapsedSec) };
+    },
     traceSince: (mark: TraceMark) => track.traceSince(mark),
 
     /** Moves the clock on between fixes. */
