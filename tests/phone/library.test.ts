@@ -9,7 +9,10 @@ import { startServer } from "./support/server";
 
 const CHOICES = { title: "Morning classic", sport: "classic", trim: null, showEnds: false };
 const SHARED = { ...CHOICES, visibility: "followers" };
-const server = startServer();
+let time = T0 + 86_400_000;
+/** Shared by the server and every phone, and never the same twice, so edits have one order. */
+const now = () => (time += 10);
+const server = startServer(now);
 const skier = await server.signUp();
 
 /** 4 km in a straight line. */
@@ -25,7 +28,7 @@ const trailAlong = (name, from, to) => ({
 });
 
 async function open(disk, options = {}) {
-  const phone = launchPhone(disk, { transport: server.transport, ...options });
+  const phone = launchPhone(disk, { transport: server.transport, now, ...options });
   await phone.load();
   return phone;
 }
@@ -119,10 +122,7 @@ describe("two phones", () => {
 
   test("an unshare made offline holds, although another phone has renamed the session since", async () => {
     let isOnline = true;
-    const [first, second] = [
-      await signedIn({ isOnline: () => isOnline }),
-      await signedIn({ now: () => Date.now() + 1000 }),
-    ];
+    const [first, second] = [await signedIn({ isOnline: () => isOnline }), await signedIn()];
     const id = await saved(first, SHARED);
     await second.library.pull();
     isOnline = false;
