@@ -18,7 +18,7 @@ const TURN = 2 * PI;
  * split so that no line between any two points of one, as a preview might draw, comes that near.
  */
 export function hideEnds(track: Track, installSecret: string, alsoHide: Place[] = []): Track {
-  const circles = [...endsOf(track), ...alsoHide].map(
+  const circles = [...new Set([...endsOf(track), ...alsoHide])].map(
     (place) => new Circle(place, offsetAt(place, installSecret)),
   );
   const shown: Track = [];
