@@ -16,10 +16,13 @@ const database = openDB<Chunks>("files", 1, {
   },
 });
 
-async function read(path: string): Promise<Blob | null> {
+async function read(path: string): Promise<(string | Uint8Array)[] | null> {
   const chunks = await (await database).getAllFromIndex("chunks", "path", path);
-  return chunks.length > 0 ? new Blob(chunks.map(({ content }) => content as BlobPart)) : null;
+  return chunks.length > 0 ? chunks.map(({ content }) => content) : null;
 }
+
+const textOf = (chunk: string | Uint8Array) =>
+  typeof chunk === "string" ? chunk : new TextDecoder().decode(chunk);
 
 async function replace(path: string, content?: string | Uint8Array): Promise<void> {
   const { store, done } = (await database).transaction("chunks", "readwrite");
@@ -32,10 +35,10 @@ async function replace(path: string, content?: string | Uint8Array): Promise<voi
 }
 
 export const files: FileStore = {
-  readText: async (path) => (await read(path))?.text() ?? null,
+  readText: async (path) => (await read(path))?.map(textOf).join("") ?? null,
   async readBytes(path) {
-    const blob = await read(path);
-    return blob && new Uint8Array(await blob.arrayBuffer());
+    const chunks = await read(path);
+    return chunks && new Uint8Array(await new Blob(chunks as BlobPart[]).arrayBuffer());
   },
   write: replace,
   async append(path, text) {

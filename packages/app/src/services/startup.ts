@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import { watchConnection } from "@/device/network";
 import { loadOfflineCache } from "@/queries/offlineCache";
 import { useConnection } from "@/stores/connection";
+import "@/stores/settings";
 import { loadStoredStates } from "@/stores/storedState";
 import { chooseFacility } from "@/stores/trailMap";
 import { credentials } from "./api";

@@ -22,6 +22,7 @@ export const TYPE_SCALE = {
   body: { fontFamily: FONT.regular, fontSize: 16, lineHeight: 22 },
   meta: { fontFamily: FONT.regular, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: FONT.semibold, fontSize: 13, lineHeight: 18 },
+  tab: { fontFamily: FONT.semibold, fontSize: 11, lineHeight: 16 },
   label: {
     fontFamily: FONT.bold,
     fontSize: 12,

@@ -63,6 +63,25 @@ test("a double tap asks once and starts one session; start, pause and stop are f
   await waitFor(() => expect(gps.registered.size).toBe(0));
 });
 
+test("the map's button starts the timer and opens the Record tab", async () => {
+  const app = await renderApp("/");
+  fireEvent.press(await screen.findByRole("button", { name: "Start recording" }));
+  await screen.findByRole("button", { name: "Pause" });
+  expect(app.getPathname()).toBe("/record");
+  expect(screen.getByTestId("live-time")).toHaveTextContent(/^0:0\d$/);
+});
+
+test("the next session shows nothing of the last", async () => {
+  await start();
+  await ski(69);
+  await press("Pause");
+  await act(recorder.close);
+  expect(screen.queryByRole("button", { name: "Stop" })).toBeNull();
+  await press("Start recording");
+  await screen.findByRole("button", { name: "Pause" });
+  expect(screen.getByTestId("live-distance")).toHaveTextContent("0.00");
+});
+
 test("a denial is explained, opens the phone's settings, and makes no session", async () => {
   Object.assign(gps, { permission: "undetermined", answer: "denied" });
   await renderApp("/record");

@@ -1,5 +1,5 @@
 import { squaredDistance, type Coordinate } from "ol/coordinate";
-import Feature from "ol/Feature";
+import Feature, { type FeatureLike } from "ol/Feature";
 import { MultiLineString, Point, type Geometry } from "ol/geom";
 import VectorLayer from "ol/layer/Vector";
 import VectorImageLayer from "ol/layer/VectorImage";
@@ -18,21 +18,35 @@ const PIN_SPACING_PX = 18;
 
 const rankOf = (feature: Feature) => TRAIL_LINES[toneOf(feature)].rank;
 
+const isLineless = (pin: FeatureLike): boolean => pin.get("isLineless");
+
 /** Of pins that would overlap, shows only the best groomed. */
-function pinLayer(source: VectorSource, zooms: { minZoom: number } | { maxZoom: number }) {
+function pinLayer(
+  source: VectorSource<Feature<Point>>,
+  isShown: (pin: Feature) => boolean,
+  zooms: { minZoom: number } | { maxZoom: number },
+) {
   const spaced = new Cluster({
     source,
     distance: PIN_SPACING_PX,
+    geometryFunction: (pin) => (isShown(pin) ? pin.getGeometry()! : null),
     createCluster: (_, pins) => pins.reduce((a, b) => (rankOf(b) > rankOf(a) ? b : a)),
   });
   return new VectorLayer({ source: spaced, zIndex: level("trailPins"), ...zooms });
 }
 
+const nameLayer = (source: VectorSource) =>
+  new VectorLayer({
+    source,
+    declutter: true,
+    minZoom: NAMES_FROM_ZOOM,
+    zIndex: level("trailNames"),
+  });
+
 export class TrailLayers {
   private readonly lines = new VectorSource();
-  private readonly allPins = new VectorSource();
-  private readonly linelessPins = new VectorSource();
-  private readonly names = new VectorSource();
+  private readonly lineNames = new VectorSource();
+  private readonly pins = new VectorSource<Feature<Point>>();
 
   private readonly lineLayer = new VectorImageLayer({
     source: this.lines,
@@ -42,38 +56,38 @@ export class TrailLayers {
     zIndex: level("trailLines"),
   });
   private readonly pinLayers = [
-    pinLayer(this.allPins, { maxZoom: LINES_FROM_ZOOM }),
-    pinLayer(this.linelessPins, { minZoom: LINES_FROM_ZOOM }),
+    pinLayer(this.pins, () => true, { maxZoom: LINES_FROM_ZOOM }),
+    pinLayer(this.pins, isLineless, { minZoom: LINES_FROM_ZOOM }),
   ];
-  private readonly nameLayer = new VectorLayer({
-    source: this.names,
-    declutter: true,
-    minZoom: NAMES_FROM_ZOOM,
-    zIndex: level("trailNames"),
-  });
-  readonly layers = [this.lineLayer, ...this.pinLayers, this.nameLayer];
+  private readonly lineNameLayer = nameLayer(this.lineNames);
+  private readonly pinNameLayer = nameLayer(this.pins);
+  readonly layers = [this.lineLayer, ...this.pinLayers, this.lineNameLayer, this.pinNameLayer];
 
   paint(scheme: Scheme): void {
+    const named = nameStyle(scheme);
     this.lineLayer.setStyle(lineStyle(scheme));
     for (const layer of this.pinLayers) layer.setStyle(pinStyle(scheme));
-    this.nameLayer.setStyle(nameStyle(scheme));
+    this.lineNameLayer.setStyle(named);
+    this.pinNameLayer.setStyle((pin, resolution) =>
+      isLineless(pin) ? named(pin, resolution) : [],
+    );
   }
 
   update(put: MapTrail[], remove: string[]): void {
     const stale = [...remove, ...put.map((trail) => trail.id)];
     const lines = put.flatMap(lineOf);
-    const lineless = put.filter((trail) => !trail.geometry).map(pinOf);
     replace(this.lines, stale, lines);
     // Even an empty picture would be redrawn with every fix that the map follows.
     this.lineLayer.setVisible(!this.lines.isEmpty());
-    replace(this.allPins, stale, put.map(pinOf));
-    replace(this.linelessPins, stale, lineless);
-    replace(this.names, stale, [...lines.map(nameOf), ...lineless]);
+    replace(this.lineNames, stale, lines.map(nameOf));
+    replace(this.pins, stale, put.map(pinOf));
   }
 
   hits(at: Coordinate, reach: number, zoom: number): Hit[] {
-    const shown = zoom > LINES_FROM_ZOOM ? [this.lines, this.linelessPins] : [this.allPins];
-    return shown.flatMap((source) => hitsWithin(source, at, reach));
+    const pins = hitsWithin(this.pins, at, reach);
+    if (zoom <= LINES_FROM_ZOOM) return pins;
+    const lineless = pins.filter(({ id }) => !this.lines.getFeatureById(id));
+    return [...hitsWithin(this.lines, at, reach), ...lineless];
   }
 }
 
@@ -82,8 +96,10 @@ function replace(source: VectorSource, ids: string[], features: Feature[]): void
   source.addFeatures(features);
 }
 
-function featureOf<Shape extends Geometry>({ id, tone, label }: MapTrail, geometry: Shape) {
-  const feature = new Feature<Shape>({ geometry, tone, label });
+function featureOf<Shape extends Geometry>(trail: MapTrail, geometry: Shape) {
+  const { id, tone, label } = trail;
+  const feature = new Feature<Shape>(geometry);
+  feature.setProperties({ tone, label, isLineless: !trail.geometry }, true);
   feature.setId(id);
   return feature;
 }

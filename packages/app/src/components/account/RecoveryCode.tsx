@@ -31,7 +31,7 @@ export function RecoveryCode({ code, replacesOld, onSaved }: Props) {
       title={account.recoveryCode}
       footer={<Button label={account.codeSaved} onPress={() => setSaved(true)} />}
     >
-      <Stack.Screen options={{ headerLeft: () => null, headerBackVisible: false }} />
+      <Stack.Screen options={{ headerBackVisible: false }} />
       <View style={tw`gap-3`}>
         <EmptyState icon="key-outline" title={account.codeHeading} body={account.codeBody} />
         <View style={tw`rounded-card border border-outline bg-sunken px-3 py-5`}>

@@ -1,9 +1,11 @@
 import { modeOfSport } from "@ski/shared";
-import { useEffect, useState } from "react";
+import { useIsFocused } from "expo-router";
+import { memo, useEffect, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { Button, Notice, Screen } from "@/components/ui";
+import { afterPaint } from "@/services/afterPaint";
 import { pauseRecording, resumeRecording, stopRecording } from "@/services/recording/actions";
-import type { Recording } from "@/services/recording/createRecorder";
+import { useRecorder } from "@/stores/recording";
 import * as strings from "@/strings";
 import { useLook } from "@/theme";
 import { InterruptedActions } from "./Interrupted";
@@ -41,29 +43,29 @@ function Controls({ isPaused }: { isPaused: boolean }) {
 }
 
 /** Lets the timer reach the screen before the map starts to load. */
-function useHasPainted(): boolean {
+function MapAfterPaint() {
   const [hasPainted, setPainted] = useState(false);
+  const isFocused = useIsFocused();
+  const sport = useRecorder(({ recording }) => hasPainted && recording?.sport);
   useEffect(() => {
-    let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(() => setPainted(true));
-    });
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return hasPainted;
+    if (isFocused) void afterPaint().then(() => setPainted(true));
+  }, [isFocused]);
+  return sport && <LiveMap mode={modeOfSport(sport)} />;
 }
 
-export function LiveRecorder({ recording }: { recording: Recording }) {
+/** Before the start it renders as a recording that has just begun, so the start changes nothing. */
+export const LiveRecorder = memo(function LiveRecorder() {
   const { tw } = useLook();
-  const { isInterrupted, status, sport } = recording;
-  const hasMap = useHasPainted();
+  const isPaused = useRecorder(({ recording }) => recording?.status === "paused");
+  const isInterrupted = useRecorder(({ recording }) => recording?.isInterrupted === true);
   return (
     <Screen
       scroll={false}
-      footer={isInterrupted ? <InterruptedActions /> : <Controls isPaused={status === "paused"} />}
+      footer={isInterrupted ? <InterruptedActions /> : <Controls isPaused={isPaused} />}
     >
       <View style={tw`min-h-24 flex-1 border-b border-line`}>
-        {hasMap && <LiveMap mode={modeOfSport(sport)} />}
-        <StatusPills recording={recording} />
+        <MapAfterPaint />
+        <StatusPills isPaused={isPaused} isInterrupted={isInterrupted} />
       </View>
       <ScrollView
         style={tw`shrink grow-0`}
@@ -71,10 +73,10 @@ export function LiveRecorder({ recording }: { recording: Recording }) {
       >
         <StorageNotice />
         {isInterrupted && <Notice text={strings.recording.interruptedTitle} />}
-        {status === "recording" && <GpsNotice />}
+        {!isPaused && <GpsNotice />}
         <SimulationNotice />
         <LiveFigures />
       </ScrollView>
     </Screen>
   );
-}
+});

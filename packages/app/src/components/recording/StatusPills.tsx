@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Pill } from "@/components/ui";
-import type { Recording } from "@/services/recording/createRecorder";
 import { useRecorder } from "@/stores/recording";
+import { sportToRecord } from "@/stores/settings";
 import * as strings from "@/strings";
 import { useLook } from "@/theme";
 import { GPS_TONES } from "./gpsTones";
@@ -9,12 +9,17 @@ import { GPS_TONES } from "./gpsTones";
 /** Larger text would spill over the figures when the map is at its smallest. */
 const LARGEST_TEXT = 1.3;
 
+interface Props {
+  isPaused: boolean;
+  isInterrupted: boolean;
+}
+
 /** Laid over the top of the live map. */
-export function StatusPills({ recording }: { recording: Recording }) {
+export function StatusPills({ isPaused, isInterrupted }: Props) {
   const { tw } = useLook();
   const gps = useRecorder((state) => state.gps);
-  const { status, sport, isInterrupted } = recording;
-  const isPaused = status === "paused";
+  const sport = useRecorder(({ recording }) => recording?.sport ?? sportToRecord());
+  const status = isPaused ? "paused" : "recording";
   return (
     <View
       pointerEvents="none"

@@ -5,13 +5,12 @@ import { SplashScreen } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { Platform, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { RecoveryPrompt } from "@/components/recording/Interrupted";
 import { DoubleTapShield } from "@/components/ui";
 import { queryClient } from "@/queries/client";
 import { keepInStep, loadFromPhone } from "@/services/startup";
 import { useConfirmation } from "@/stores/confirmation";
-import { FONT_FILES, useLook } from "@/theme";
+import { FONT_FILES, LookProvider, useLook } from "@/theme";
 import { ConfirmationHost } from "./ConfirmationHost";
 import { MainStack } from "./MainStack";
 import { ToastHost } from "./ToastHost";
@@ -29,7 +28,7 @@ function useStartup(): boolean {
   return isLoaded;
 }
 
-export function AppRoot() {
+function Shell() {
   const { tw } = useLook();
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   // A browser redraws text when a font arrives; a phone does not.
@@ -38,7 +37,7 @@ export function AppRoot() {
   useEffect(() => void (isReady && SplashScreen.hide()), [isReady]);
   const isAsking = useConfirmation((state) => state.open !== null);
   return (
-    <GestureHandlerRootView style={tw`flex-1 bg-page`}>
+    <View style={tw`flex-1 bg-page`}>
       <StatusBar style="auto" />
       {isReady && (
         <QueryClientProvider client={queryClient}>
@@ -54,6 +53,14 @@ export function AppRoot() {
           <DoubleTapShield />
         </QueryClientProvider>
       )}
-    </GestureHandlerRootView>
+    </View>
+  );
+}
+
+export function AppRoot() {
+  return (
+    <LookProvider>
+      <Shell />
+    </LookProvider>
   );
 }

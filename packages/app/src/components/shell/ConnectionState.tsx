@@ -7,8 +7,6 @@ import { useAllUnsent } from "@/stores/unsent";
 import * as strings from "@/strings";
 import { useLook } from "@/theme";
 
-export const CONNECTION_STATE_WIDTH = 124;
-
 /** The header's right corner. It opens the list of unsent changes. */
 export function ConnectionState() {
   const { tw } = useLook();
@@ -32,10 +30,7 @@ export function ConnectionState() {
     <Touchable
       testID="connection-state"
       onPress={() => router.navigate("/unsent")}
-      style={[
-        tw`min-h-12 flex-row items-center gap-1.5 pl-2 pr-4`,
-        { maxWidth: CONNECTION_STATE_WIDTH },
-      ]}
+      style={tw`min-h-12 max-w-31 flex-row items-center gap-1.5 pl-2 pr-4`}
     >
       <View style={tw`h-2 w-2 rounded-full bg-${dot}`} />
       <Text

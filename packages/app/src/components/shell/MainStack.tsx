@@ -1,10 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { withLiveBar } from "@/components/recording/LiveBar";
-import { IconButton } from "@/components/ui";
-import * as strings from "@/strings";
 import { useLook } from "@/theme";
-import { goBack } from "./navigation";
-import { useHeaderOptions } from "./useHeaderOptions";
+import { Header } from "./Header";
 
 function useNavigationTheme() {
   const { scheme, colors } = useLook();
@@ -22,10 +19,8 @@ export function MainStack() {
       <Stack
         screenLayout={withLiveBar}
         screenOptions={{
-          ...useHeaderOptions(),
-          title: "",
-          headerLeft: () => (
-            <IconButton icon="arrow-back" label={strings.common.back} onPress={goBack} />
+          header: ({ options }) => (
+            <Header title={options.title} hasBack={options.headerBackVisible !== false} />
           ),
         }}
       >

@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { useLook, type ColorRole } from "@/theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -10,7 +11,7 @@ interface Props {
 }
 
 /** Decorative: whatever holds an icon carries the label. */
-export function Icon({ name, size = 22, color = "ink" }: Props) {
+export const Icon = memo(function Icon({ name, size = 22, color = "ink" }: Props) {
   const { colors } = useLook();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

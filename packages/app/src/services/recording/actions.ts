@@ -6,6 +6,7 @@ import { askToConfirm } from "@/stores/confirmation";
 import { sportToRecord } from "@/stores/settings";
 import { showError, showProblem } from "@/stores/toast";
 import * as strings from "@/strings";
+import { afterPaint } from "../afterPaint";
 import { recorder } from ".";
 
 export function showRecordTab(): void {
@@ -38,8 +39,8 @@ export async function startRecording({ isOnRecordTab = false } = {}): Promise<vo
     if (!(await obtainLocation())) return;
     void recorder.start(sportToRecord());
     hapticTick();
-    // Even going nowhere renders every navigator again, which the timer would wait for.
-    if (!isOnRecordTab) showRecordTab();
+    // Going anywhere renders every navigator again, so the live bar's timer is shown first.
+    if (!isOnRecordTab) await afterPaint().then(showRecordTab);
   } catch (error) {
     showError(error);
   } finally {

@@ -60,13 +60,8 @@ export function createCatalogue(deps: MirrorDependencies) {
     return (await trails) ?? [];
   }
 
-  /** One file at a time, so that only one is in memory as text. */
   async function listingsOf(parts: Part[]): Promise<Pick<Listing, "facilities" | "trails">> {
-    const found: Listing[] = [];
-    for (const part of parts) {
-      const listing = await listingOf(part);
-      if (listing) found.push(listing);
-    }
+    const found = (await Promise.all(parts.map(listingOf))).flatMap((listing) => listing ?? []);
     // A facility with both kinds of trail is in two files.
     const facilities = found.flatMap((listing) => listing.facilities);
     return {

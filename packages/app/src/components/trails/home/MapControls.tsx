@@ -1,8 +1,13 @@
+import type { MapView } from "@ski/map";
 import { MODES, type Mode } from "@ski/shared";
+import { positionOf } from "@ski/shared/track";
 import { router } from "expo-router";
+import { useState } from "react";
 import { View } from "react-native";
 import { Icon, IconButton, Text, Touchable, type IconName } from "@/components/ui";
+import { locate } from "@/stores/position";
 import { useSettings } from "@/stores/settings";
+import { showError, showProblem } from "@/stores/toast";
 import { chooseFacility } from "@/stores/trailMap";
 import * as strings from "@/strings";
 import { useLook } from "@/theme";
@@ -11,6 +16,8 @@ const FLOATING = "rounded-full border border-line bg-surface shadow-md";
 const MODE_ICONS: Record<Mode, IconName> = { ski: "snow-outline", rollerski: "sunny-outline" };
 /** Larger text than this would leave a small phone no map between the controls. */
 const LARGEST_TEXT = 1.3;
+/** Shows the trails within a short drive. */
+const AROUND_USER_ZOOM = 11.5;
 
 function switchMode(mode: Mode) {
   chooseFacility(null);
@@ -58,11 +65,32 @@ function ModeToggle({ mode }: { mode: Mode }) {
 
 interface Props {
   mode: Mode;
-  isLocating: boolean;
-  onLocate: () => void;
+  moveMap: (view: MapView) => void;
 }
 
-export function MapControls({ mode, isLocating, onLocate }: Props) {
+function LocateButton({ moveMap }: Pick<Props, "moveMap">) {
+  const [isLocating, setLocating] = useState(false);
+
+  async function goToUser() {
+    setLocating(true);
+    const place = await locate().finally(() => setLocating(false));
+    if (place === "denied") showProblem(strings.trails.locationDenied);
+    else if (place === "not_found") showProblem(strings.trails.noPosition);
+    else moveMap({ center: positionOf(place), zoom: AROUND_USER_ZOOM });
+  }
+
+  return (
+    <IconButton
+      floating
+      icon="locate-outline"
+      label={strings.trails.locate}
+      disabled={isLocating}
+      onPress={() => goToUser().catch(showError)}
+    />
+  );
+}
+
+export function MapControls({ mode, moveMap }: Props) {
   const { tw } = useLook();
   return (
     <>
@@ -81,13 +109,7 @@ export function MapControls({ mode, isLocating, onLocate }: Props) {
             {strings.trails.searchPrompt}
           </Text>
         </Touchable>
-        <IconButton
-          floating
-          icon="locate-outline"
-          label={strings.trails.locate}
-          disabled={isLocating}
-          onPress={onLocate}
-        />
+        <LocateButton moveMap={moveMap} />
       </View>
       <ModeToggle mode={mode} />
     </>
