@@ -1,6 +1,7 @@
 import { LIMITS } from "../limits";
 import type { Facility, MappedTrail, Town } from "../schemas/trails";
-import { foldForSearch } from "./text";
+import { toSearchWords } from "./text";
+import { indexTexts } from "./text-index";
 
 export interface Searchable {
   facilities: Facility[];
@@ -11,77 +12,36 @@ export interface Searchable {
 
 export type FacilitySearch = (query: string) => { items: Facility[]; notCovered: boolean };
 
-/** Folded, with a space before each word, so that `includes` finds the start of one. */
-const toWords = (text: string): string => ` ${foldForSearch(text.replace(/[-–/(),]/g, " "))}`;
+/** Marks the two ends of a text, so that it can be asked for whole. Folding leaves no line break. */
+const whole = (words: string): string => `\n${words}\n`;
 
-interface Entry {
-  facility: Facility;
-  town: string;
-  municipality: string;
-  name: string;
-  county: string;
-  /** Town, municipality, name and trail names, ending in a space. */
-  everything: string;
-}
-
-function indexEntries({ facilities, trails }: Searchable): Entry[] {
+/** In the order of their names. */
+function entriesOf({ facilities, trails }: Searchable) {
   const trailNames = new Map<string, string>();
   for (const { facilityId, name } of trails) {
     trailNames.set(facilityId, `${trailNames.get(facilityId) ?? ""} ${name}`);
   }
   return facilities
     .map((facility) => {
-      const town = toWords(facility.town);
-      const municipality = toWords(facility.municipality ?? "");
-      const name = toWords(facility.name);
-      const everything = `${town}${municipality}${name}${toWords(trailNames.get(facility.id) ?? "")} `;
-      return { facility, town, municipality, name, county: toWords(facility.county), everything };
+      const { id, town, municipality = "", name, county } = facility;
+      return {
+        facility,
+        town: whole(toSearchWords(town)),
+        municipality: whole(toSearchWords(municipality)),
+        name: toSearchWords(name),
+        county: toSearchWords(county),
+        anywhere: toSearchWords(`${town} ${municipality} ${name} ${trailNames.get(id) ?? ""}`),
+      };
     })
     .sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name));
 }
 
-/** Returns a function that finds the entries holding every word, if only inside a longer one. */
-function indexWords(entries: Entry[]): (words: string[]) => Entry[] {
-  // Names repeat their words, so there are far fewer of those to look through.
-  const holders = new Map<string, number[]>();
-  entries.forEach(({ everything }, index) => {
-    for (const word of new Set(everything.split(" "))) {
-      const known = holders.get(word);
-      if (known) known.push(index);
-      else holders.set(word, [index]);
-    }
-  });
-  const vocabulary = [...holders.keys()];
-
-  return (words) => {
-    const wordsHeld = new Uint8Array(entries.length);
-    words.forEach((word, position) => {
-      for (const known of vocabulary.filter((candidate) => candidate.includes(word))) {
-        for (const index of holders.get(known) ?? []) {
-          if (wordsHeld[index] === position) wordsHeld[index] = position + 1;
-        }
-      }
-    });
-    return entries.filter((_, index) => wordsHeld[index] === words.length);
-  };
-}
-
-/** Best first. The last takes what matched inside a word, as "ljus" does in "elljusspår". */
-const RANKS: ((entry: Entry, phrase: string) => boolean)[] = [
-  (entry, phrase) => entry.town === phrase,
-  (entry, phrase) => entry.municipality === phrase,
-  (entry, phrase) => entry.town.includes(phrase),
-  (entry, phrase) => entry.name.includes(phrase),
-  (entry, phrase) => entry.everything.includes(phrase),
-  () => true,
-];
-
-function bestOf(matches: Entry[], phrase: string): Facility[] {
+/** The first facilities of lists that are given best first. No list is read further than needed. */
+function bestOf(...ranks: Iterable<{ facility: Facility }>[]): Facility[] {
   const best = new Set<Facility>();
-  for (const passes of RANKS) {
-    for (const entry of matches) {
-      if (best.size === LIMITS.facilityResults) return [...best];
-      if (passes(entry, phrase)) best.add(entry.facility);
+  for (const rank of ranks) {
+    for (const { facility } of rank) {
+      if (best.add(facility).size === LIMITS.facilityResults) return [...best];
     }
   }
   return [...best];
@@ -92,7 +52,7 @@ function indexCoverage({ towns = [] }: Searchable): Map<string, boolean> {
   const covered = new Set(towns.filter((town) => town.covered).map(({ county }) => county));
   const coverage = new Map<string, boolean>();
   for (const { name, county } of towns) {
-    for (const key of [toWords(name), toWords(county)]) {
+    for (const key of [toSearchWords(name), toSearchWords(county)]) {
       if (!coverage.has(key)) coverage.set(key, covered.has(county));
     }
   }
@@ -104,34 +64,39 @@ function indexCoverage({ towns = [] }: Searchable): Map<string, boolean> {
  * them by town, municipality, name or trail name, and failing that by county.
  */
 export function createFacilitySearch(searchable: Searchable): FacilitySearch {
-  const entries = indexEntries(searchable);
-  const entriesWith = indexWords(entries);
-  const counties = [...new Set(entries.map(({ county }) => county))];
+  const entries = entriesOf(searchable);
+  const inTown = indexTexts(entries, ({ town }) => town);
+  const inMunicipality = indexTexts(entries, ({ municipality }) => municipality);
+  const inName = indexTexts(entries, ({ name }) => name);
+  const inCounty = indexTexts(entries, ({ county }) => county);
+  const inAny = indexTexts(entries, ({ anywhere }) => anywhere);
   const coverage = indexCoverage(searchable);
-  const places = [...coverage];
+  const inPlaceName = indexTexts([...coverage], ([name]) => whole(name));
 
-  function startsOnlyUncovered(phrase: string): boolean {
-    const started = places.filter(([name]) => name.startsWith(phrase));
+  function startsOnlyUncovered(start: string): boolean {
+    const started = [...inPlaceName(`\n${start}`)];
     return started.length > 0 && started.every(([, covered]) => !covered);
   }
 
   return (query) => {
-    const phrase = toWords(query);
+    const phrase = toSearchWords(query);
     const words = phrase.split(" ").filter(Boolean);
     if (words.length === 0) return { items: [], notCovered: false };
-
-    let matches = entriesWith(words);
     // Someone who types "Lund" means that town, and not "Hedlunda elljusspår".
-    if (coverage.get(phrase) === false) {
-      matches = matches.filter((entry) => entry.everything.includes(`${phrase} `));
-      return { items: bestOf(matches, phrase), notCovered: matches.length === 0 };
-    }
-    if (matches.length === 0 && counties.some((county) => county.includes(phrase))) {
-      matches = entries.filter((entry) => entry.county.includes(phrase));
-    }
-    return {
-      items: bestOf(matches, phrase),
-      notCovered: matches.length === 0 && startsOnlyUncovered(phrase),
-    };
+    const namesUncovered = coverage.get(phrase) === false;
+    const start = namesUncovered ? phrase : phrase.trimEnd();
+
+    const found = bestOf(
+      inTown(whole(phrase)),
+      inMunicipality(whole(phrase)),
+      inTown(start),
+      inName(start),
+      inAny(start),
+      // Also inside a word, as "ljus" is in "elljusspår".
+      namesUncovered ? [] : inAny(...words),
+    );
+    if (namesUncovered) return { items: found, notCovered: found.length === 0 };
+    const items = found.length > 0 ? found : bestOf(inCounty(start));
+    return { items, notCovered: items.length === 0 && startsOnlyUncovered(start) };
   };
 }

@@ -16,3 +16,7 @@ export const foldForSearch = (text: string): string =>
     .replace(/[øæđŋŧß]/g, (letter) => UNACCENTED[letter] ?? letter)
     .replace(/\s+/g, " ")
     .trim();
+
+/** Folded, with a space on each side of every word, so that `includes` can tell where words end. */
+export const toSearchWords = (text: string): string =>
+  ` ${foldForSearch(text.replace(/[-–/(),]/g, " "))} `;

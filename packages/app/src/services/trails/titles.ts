@@ -1,9 +1,8 @@
-import { foldForSearch, type Trail } from "@ski/shared";
+import { toSearchWords, type Trail } from "@ski/shared";
 
 type Named = Pick<Trail, "name" | "facilityName" | "town">;
 
-const wordsOf = (text: string) => ` ${foldForSearch(text.replace(/[-–/(),]/g, " "))} `;
-const says = (text: string, phrase: string) => wordsOf(text).includes(wordsOf(phrase));
+const says = (text: string, phrase: string) => toSearchWords(text).includes(toSearchWords(phrase));
 
 function withoutRepeats(parts: string[]): string {
   const isSaid = (part: string, index: number) =>
