@@ -83,6 +83,13 @@ test("a deleted comment stays deleted when it is replayed", async () => {
   expect((await heardBy(asa)).comments).toEqual([]);
 });
 
+test("a comment that arrives after its own deletion is not posted", async () => {
+  const id = newId();
+  await remove(bo, { id });
+  expect(await outcome(comment(bo, session, "Late", id))).toBe("not_found");
+  expect((await heardBy(asa)).comments).toEqual([]);
+});
+
 test("an ex-follower can still take back their own words and kudos", async () => {
   const written = await comment(bo, session);
   await bo.call("giveKudos", about(session));

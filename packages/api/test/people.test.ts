@@ -28,6 +28,14 @@ test.each([
   expect(await search(await api.signUp("seeker"), q)).toEqual(found);
 });
 
+test("among many matches, the exact username leads, then names that start so", async () => {
+  for (let i = 0; i < 22; i++) await api.signUp(`johanna${i}`, "Johanna");
+  await api.signUp("berg", "Berg Annasson");
+  await api.signUp("anna", "Zorro");
+  const found = await search(bo, "anna");
+  expect([found.length, ...found.slice(0, 2)]).toEqual([20, "anna", "berg"]);
+});
+
 test("a new display name is found, and the old one is not", async () => {
   await asa.call("editProfile", { body: { displayName: "Märta" } });
   expect([await search(bo, "marta"), await search(bo, "oberg")]).toEqual([["asa"], []]);

@@ -1,7 +1,7 @@
 // Who may see what. Each rule is one SQL condition, used by every query that it applies to.
 import { Refusal } from "@ski/shared";
 import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import { comments, follows, kudos, sessions } from "../db/schema";
+import { follows, sessions } from "../db/schema";
 import type { Actor } from "./context";
 
 type UserId = string | SQLWrapper;
@@ -30,13 +30,9 @@ export const noBlockBetween = (viewer: UserId, person: UserId): SQL =>
  * Someone whom a session's owner has blocked is hidden from all its readers. Otherwise their words
  * would stay up where the owner can neither see nor delete them.
  */
-const isHeard = (viewer: UserId, writer: SQLWrapper, owner: SQLWrapper): SQL =>
+export const isHeard = (viewer: UserId, writer: SQLWrapper, sessionOwner: UserId): SQL =>
   sql`(${noBlockBetween(viewer, writer)}
-    and not exists (select from blocks where blocker_id = ${owner} and blocked_id = ${writer}))`;
-
-export const kudosShownTo = (viewer: UserId) => isHeard(viewer, kudos.userId, kudos.recipientId);
-export const commentShownTo = (viewer: UserId) =>
-  isHeard(viewer, comments.authorId, comments.recipientId);
+    and ${writer} <> all(array(select blocked_id from blocks where blocker_id = ${sessionOwner})))`;
 
 /** Refuses unless the skier owns the session or follows its owner while it is shared. */
 export async function requireSession({ db, userId }: Actor, id: string) {

@@ -3,7 +3,7 @@ import { and, eq, gt, or, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "../db/database";
 import { comments, deletedComments, users } from "../db/schema";
-import { commentShownTo, requireSession } from "./access";
+import { isHeard, requireSession } from "./access";
 import { personFields } from "./accounts";
 import type { Actor } from "./context";
 import { readCursor, ROWS_TO_FETCH, toPage, withIsoTime } from "./paging";
@@ -64,12 +64,13 @@ export async function listComments(
   sessionId: string,
   cursor?: string,
 ): Promise<Page<SessionComment>> {
+  const after = readCursor(z.int(), cursor) ?? 0;
+  const { ownerId, shared } = await requireSession(me, sessionId);
   const onPage = and(
     eq(comments.sessionId, sessionId),
-    commentShownTo(me.userId),
-    gt(comments.position, readCursor(z.int(), cursor) ?? 0),
+    isHeard(me.userId, comments.authorId, ownerId),
+    gt(comments.position, after),
   );
-  const { shared } = await requireSession(me, sessionId);
   const rows = shared ? await selectComments(me.db, onPage).limit(ROWS_TO_FETCH) : [];
   return toPage(rows, (row) => row.position, toComment);
 }
@@ -102,4 +103,9 @@ export async function deleteComment(me: Actor, sessionId: string, id: string): P
       "Only its author or the session's owner can delete a comment.",
     );
   }
+  // The comment may still be on its way, in a request that the phone has given up on.
+  await db
+    .insert(deletedComments)
+    .values({ sessionId, id, authorId: userId })
+    .onConflictDoNothing();
 }

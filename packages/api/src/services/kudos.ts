@@ -2,7 +2,7 @@ import { Refusal, type Kudos, type Page } from "@ski/shared";
 import { and, desc, eq, type SQL } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { kudos, users } from "../db/schema";
-import { kudosShownTo, requireSession } from "./access";
+import { isHeard, requireSession } from "./access";
 import { personFields } from "./accounts";
 import type { Actor } from "./context";
 import { readCursor, ROWS_TO_FETCH, sortedBelow, timeAndId, toPage, withIsoTime } from "./paging";
@@ -39,12 +39,13 @@ export async function listKudos(
   sessionId: string,
   cursor?: string,
 ): Promise<Page<Kudos>> {
+  const after = readCursor(timeAndId, cursor);
+  const { ownerId, shared } = await requireSession(me, sessionId);
   const onPage = and(
     eq(kudos.sessionId, sessionId),
-    kudosShownTo(me.userId),
-    sortedBelow([kudos.createdAt, kudos.userId], readCursor(timeAndId, cursor)),
+    isHeard(me.userId, kudos.userId, ownerId),
+    sortedBelow([kudos.createdAt, kudos.userId], after),
   );
-  const { shared } = await requireSession(me, sessionId);
   const rows = shared ? await selectKudos(me.db, onPage).limit(ROWS_TO_FETCH) : [];
   return toPage(rows, (row) => [row.createdAt, row.user.id], withIsoTime);
 }

@@ -46,19 +46,22 @@ export async function searchPeople(me: Actor, typed: string): Promise<Page<Relat
   const query = typed.replace(/^@/, "");
   const folded = escapeLike(foldForSearch(query));
   if (!folded) return { items: [], nextCursor: null };
+  const isMatch = and(
+    ...folded.split(" ").map((word) => like(users.searchText, `%${word}%`)),
+    ne(users.id, me.userId),
+    noBlockBetween(me.userId, users.id),
+  );
+  const ranks = [
+    eq(users.username, query.toLowerCase()),
+    sql`(' ' || ${users.searchText} like ${`% ${folded}%`})`,
+  ];
+  // A page of each rank is enough to choose from, however many skiers share the name.
+  const candidates = [...ranks, undefined].map(
+    (rank) => sql`(select id from ${users} where ${and(isMatch, rank)} limit ${LIMITS.pageSize})`,
+  );
   const rows = await selectRelations(me)
-    .where(
-      and(
-        ...folded.split(" ").map((word) => like(users.searchText, `%${word}%`)),
-        ne(users.id, me.userId),
-        noBlockBetween(me.userId, users.id),
-      ),
-    )
-    .orderBy(
-      desc(eq(users.username, query.toLowerCase())),
-      desc(sql`' ' || ${users.searchText} like ${`% ${folded}%`}`),
-      sql`${users.searchText} collate "C"`,
-    )
+    .where(sql`${users.id} = any(array(${sql.join(candidates, sql` union all `)}))`)
+    .orderBy(...ranks.map(desc), sql`${users.searchText} collate "C"`)
     .limit(LIMITS.pageSize);
   return { items: rows.map(relationOf), nextCursor: null };
 }

@@ -1,15 +1,8 @@
 import { paceOf, type SessionCard, type SessionChange, type SessionDetail } from "@ski/shared";
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { preparedQuery, type Database } from "../db/database";
 import { comments, follows, kudos, sessions, users } from "../db/schema";
-import {
-  commentShownTo,
-  isFollow,
-  isShared,
-  kudosShownTo,
-  maySeeSession,
-  noSuchSession,
-} from "./access";
+import { isFollow, isHeard, isShared, maySeeSession, noSuchSession } from "./access";
 import type { Actor } from "./context";
 
 /** Everything that can tell where a session was, emptied. */
@@ -50,6 +43,7 @@ export const toOwnSession = (row: OwnRow): NonNullable<SessionChange["session"]>
 /** The parameter of every prepared card query: who is looking. */
 export const viewer = sql.placeholder("viewer");
 
+const isHeardHere = (writer: SQLWrapper) => isHeard(viewer, writer, sessions.ownerId);
 const kudosHere = sql`${kudos} where ${isShared} and ${kudos.sessionId} = ${sessions.id}`;
 const commentsHere = sql`${comments} where ${isShared} and ${comments.sessionId} = ${sessions.id}`;
 
@@ -58,8 +52,8 @@ const cardFields = {
   trails: sessions.leadingTrails,
   username: users.username,
   displayName: users.displayName,
-  kudosCount: sql<number>`(select count(*)::int from ${kudosHere} and ${kudosShownTo(viewer)})`,
-  commentCount: sql<number>`(select count(*)::int from ${commentsHere} and ${commentShownTo(viewer)})`,
+  kudosCount: sql<number>`(select count(*)::int from ${kudosHere} and ${isHeardHere(kudos.userId)})`,
+  commentCount: sql<number>`(select count(*)::int from ${commentsHere} and ${isHeardHere(comments.authorId)})`,
   gaveKudos: sql<boolean>`(select count(*) > 0 from ${kudosHere} and ${kudos.userId} = ${viewer})`,
   placeWithheld: sql<boolean>`not coalesce(${follows.confirmed}, ${sessions.ownerId} = ${viewer})`,
 };
