@@ -102,7 +102,13 @@ test("a trim changes the shared copy, and can be undone", async ({ page, newSkie
   await button(page, "Share to followers").click();
 
   await button(page, "Trim start or end").click();
-  // By the buttons, 16 m a tap here: the slider's web version can misjudge where it lies.
+  const end = page.getByRole("slider", { name: "End" });
+  const sheetDistance = byTestId(page, "distance").last();
+  await end.click();
+  await expect(sheetDistance).toHaveText(/^1\.(49|50|51) km/);
+  await end.dragTo(button(page, "Move end later"));
+  await expect(sheetDistance).toHaveText("3.00 km");
+  // 16 m a tap here.
   for (let tap = 0; tap < 10; tap++) await button(page, "Move end earlier").click();
   await button(page, "Apply trim").click();
   await expect(byTestId(page, "distance")).toHaveText("2.84 km");

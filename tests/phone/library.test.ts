@@ -1,5 +1,5 @@
 import { metresBetween, previewLines, summarise, trackFromText, writeGpx } from "@ski/shared/track";
-import { describe, expect, test } from "bun:test";
+import { describe, expect, spyOn, test } from "bun:test";
 import { readFileSync } from "node:fs";
 import { importGpx } from "@/services/sessions/importGpx";
 import { NOISES, outing, placeAt, T0 } from "../../packages/shared/test/outings";
@@ -89,6 +89,18 @@ describe("what followers get", () => {
     phone.disk.fileReads = 0;
     await phone.library.rematchAll();
     expect(phone.disk.fileReads).toBe(0);
+  });
+
+  test("counties that arrive in a burst, with one look at each session", async () => {
+    let known = [];
+    const phone = await signedIn({ trails: () => known });
+    const id = await saved(phone, SHARED);
+    known = [trailAlong("Late", 300, 700)];
+    phone.disk.fileReads = 0;
+    const queue = spyOn(phone.outbox, "add").mockResolvedValue();
+    await Promise.all(Array.from({ length: 34 }, phone.library.rematchAll));
+    expect(phone.store.get(id).trailNames).toEqual(["Late"]);
+    expect([phone.disk.fileReads, queue.mock.calls.length]).toEqual([1, 1]);
   });
 
   test("nothing, if a trim would leave too little to share", async () => {

@@ -4,23 +4,30 @@ import { expect, test } from "./fixtures";
 
 export const SMALL_PHONE = { width: 360, height: 640 };
 
-/** What a phone's largest text setting does. Icons and the tab bar keep their size. Returns the undo. */
+/** What a phone's largest text setting does, up to each text's own cap. Returns the undo. */
 function doubleText() {
-  const texts = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input, textarea")]
-    .filter((node) => !node.closest("[role=tablist]"))
-    .map((node) => ({
-      node,
-      ...(({ fontSize, lineHeight, fontFamily }) => ({ fontSize, lineHeight, fontFamily }))(
-        getComputedStyle(node),
-      ),
-    }))
-    .filter(({ fontFamily }) => !fontFamily.includes("ionicons"));
-  const before = texts.map(({ node }) => node.style.cssText);
-  for (const { node, fontSize, lineHeight } of texts) {
-    node.style.fontSize = `${2 * parseFloat(fontSize)}px`;
-    if (lineHeight !== "normal") node.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
+  // The web drops the props that cap a text, so they are read from React's own tree.
+  function scaleOf(node) {
+    const link = Object.keys(node).find((key) => key.startsWith("__reactFiber"));
+    for (let fiber = node[link]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+    }
+    return 2;
   }
-  return () => texts.forEach(({ node }, index) => (node.style.cssText = before[index]));
+  const texts = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input, textarea")].map(
+    (node) => {
+      const { fontSize, lineHeight } = getComputedStyle(node);
+      return { node, fontSize, lineHeight, before: node.style.cssText };
+    },
+  );
+  for (const { node, fontSize, lineHeight } of texts) {
+    const scale = scaleOf(node);
+    node.style.fontSize = `${scale * parseFloat(fontSize)}px`;
+    if (lineHeight !== "normal") node.style.lineHeight = `${scale * parseFloat(lineHeight)}px`;
+  }
+  return () => texts.forEach(({ node, before }) => (node.style.cssText = before));
 }
 
 function layoutFaults() {
@@ -30,7 +37,12 @@ function layoutFaults() {
     );
   const nameOf = (node) => node.ariaLabel ?? node.textContent;
   const box = (node) => node.getBoundingClientRect();
+  const spillsFrom = (outer, inner) =>
+    inner.left < outer.left - 1 || inner.right > outer.right + 1 || inner.bottom > outer.bottom + 1;
   return [
+    ...inFront("button [dir=auto]")
+      .filter((node) => spillsFrom(box(node.closest("button")), box(node)))
+      .map((node) => `spills from its button: ${nameOf(node)}`),
     ...inFront("[dir=auto], input")
       .filter((node) => box(node).right > innerWidth + 1 || box(node).left < -1)
       .map((node) => `off the screen: ${nameOf(node)}`),

@@ -11,6 +11,7 @@ import { z } from "zod";
 import { preparedQuery, type Database } from "../db/database";
 import { clockHour, groomerRoles, reports, trails } from "../db/schema";
 import { noBlockBetween } from "./access";
+import { noSuchTrail } from "./catalogue/read";
 import type { Context, Visitor } from "./context";
 import { isRole } from "./groomer-roles";
 import { cursorTime, readCursor, ROWS_TO_FETCH, toPage, withIsoTime } from "./paging";
@@ -21,7 +22,6 @@ type Reporter = Pick<Visitor, "db" | "now" | "userId">;
 /** Loose, since a whole mobile network can share one address. */
 const REPORTS_PER_SENDER = { limit: 600, windowMs: 3600_000 };
 
-const noSuchTrail = () => new Refusal("not_found", "There is no such trail.");
 const idTaken = () => new Refusal("not_allowed", "That id belongs to another report.");
 
 const reportFields = {

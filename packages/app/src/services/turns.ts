@@ -7,3 +7,14 @@ export function createTurns() {
     return result;
   };
 }
+
+/** For work that catches up with the latest state: calls made while it runs share one more run. */
+export function coalesced(work: () => Promise<void>): () => Promise<void> {
+  const inTurn = createTurns();
+  let waiting: Promise<void> | null = null;
+  return () =>
+    (waiting ??= inTurn(() => {
+      waiting = null;
+      return work();
+    }));
+}

@@ -25,6 +25,5 @@ export const commentDraft = (place: DraftPlace): string =>
 export function setCommentDraft(place: DraftPlace, text: string): void {
   const others = useDrafts.getState().drafts.filter((draft) => !isAt(place)(draft));
   const drafts = text ? [...others, { ...place, text }] : others;
-  // On a full disk the draft stays in memory, and sending it says what is wrong.
-  Promise.resolve(useDrafts.setState({ drafts: drafts.slice(-KEPT_DRAFTS) })).catch(() => {});
+  useDrafts.setState({ drafts: drafts.slice(-KEPT_DRAFTS) });
 }

@@ -1,3 +1,5 @@
 import { create } from "zustand";
 
 export const useConnection = create(() => ({ isOnline: true }));
+
+export const isOnline = (): boolean => useConnection.getState().isOnline;

@@ -2,7 +2,12 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { keyValue } from "@/device/keyValue";
 
-const storage = { getItem: keyValue.get, setItem: keyValue.set, removeItem: keyValue.remove };
+const storage = {
+  getItem: keyValue.get,
+  // On a full disk a setting or draft stays in memory. Saving or sending says what is wrong.
+  setItem: (key: string, value: string) => keyValue.set(key, value).catch(() => {}),
+  removeItem: keyValue.remove,
+};
 const loaders: (() => unknown)[] = [];
 
 /** A small zustand store that outlives the app, under one versioned key. */

@@ -1,7 +1,7 @@
 import { common } from "./common";
 import { LOCALE } from "./language";
 
-export const NO_VALUE = "–";
+const NO_VALUE = "–";
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

@@ -4,6 +4,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { recorder } from "@/services/recording";
+import { library } from "@/services/sessions";
 import { outing } from "../../../shared/test/outings";
 import { disk } from "../support/fileSystem";
 import { renderApp } from "../support/renderApp";
@@ -56,4 +57,18 @@ test("a save that fails for lack of room says so, and the recording is still the
   await press("Save private");
   await screen.findByText("Session saved");
   expect([app.getPathname(), recorder.state.getState().recording]).toEqual(["/sessions", null]);
+});
+
+test("resuming while a save waits for the last fixes keeps the recording going", async () => {
+  await renderApp("/summary");
+  await act(() => recorder.start("classic"));
+  const sessionsBefore = library.visible().length;
+  const stopping = recorder.stop();
+  await press("Save private");
+  await press("Resume");
+  await stopping;
+  await act(recorder.checkUp);
+  expect(recorder.opened().status).toBe("recording");
+  expect(library.visible()).toHaveLength(sessionsBefore);
+  await act(recorder.close);
 });

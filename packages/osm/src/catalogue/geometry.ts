@@ -1,5 +1,11 @@
 import type { Point, Position } from "@ski/shared";
-import { METRES_PER_DEGREE, metresBetween, metresPerDegreeEast, placeOf } from "@ski/shared/track";
+import {
+  boundsAround,
+  METRES_PER_DEGREE,
+  metresBetween,
+  metresPerDegreeEast,
+  placeOf,
+} from "@ski/shared/track";
 import Flatbush from "flatbush";
 
 export const apartM = (a: Position, b: Position): number => metresBetween(placeOf(a), placeOf(b));
@@ -46,10 +52,8 @@ export function indexByPosition<Item extends { position: Position }>(
   index.finish();
 
   return (position, radiusM) => {
-    const [lon, lat] = position;
-    const [east, north] = [radiusM / metresPerDegreeEast(lat), radiusM / METRES_PER_DEGREE];
     return index
-      .search(lon - east, lat - north, lon + east, lat + north)
+      .search(...boundsAround(position, radiusM))
       .flatMap((hit) => items[hit] ?? [])
       .map((item) => ({ item, metres: apartM(position, item.position) }))
       .filter(({ metres }) => metres <= radiusM);

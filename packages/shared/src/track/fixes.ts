@@ -12,7 +12,7 @@ export const isInstant = (t: number): boolean => t >= 0 && t < LAST_INSTANT_MS;
 export const isOnEarth = (lat: number, lon: number): boolean =>
   lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
 
-export const isAltitude = (alt: number): boolean => alt >= -MAX_METRES && alt <= MAX_METRES;
+const isAltitude = (alt: number): boolean => alt >= -MAX_METRES && alt <= MAX_METRES;
 
 export const isStorable = ({ t, lat, lon, acc, alt }: Fix): boolean =>
   isInstant(t) &&

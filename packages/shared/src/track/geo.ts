@@ -52,6 +52,12 @@ export function boundsOf(positions: readonly Position[]): Bounds {
   return [west, south, east, north];
 }
 
+/** The box that reaches `metres` from a position in each of the four directions. */
+export function boundsAround([lon, lat]: Position, metres: number): Bounds {
+  const [east, north] = [metres / metresPerDegreeEast(lat), metres / METRES_PER_DEGREE];
+  return [lon - east, lat - north, lon + east, lat + north];
+}
+
 export const boundsOverlap = (a: Bounds, b: Bounds): boolean =>
   a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 

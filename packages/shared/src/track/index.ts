@@ -1,5 +1,6 @@
 export { decodeTrack, encodeTrack, trackFromText, trackToText } from "./codec";
 export {
+  boundsAround,
   boundsOf,
   boundsOverlap,
   lineLengthM,

@@ -68,6 +68,8 @@ export function readCounty(
   }, ONE_SNAPSHOT);
 }
 
+export const noSuchTrail = () => new Refusal("not_found", "There is no such trail.");
+
 const trailById = preparedQuery((db) =>
   selectTrails(db)
     .where(eq(trails.id, sql.placeholder("id")))
@@ -76,7 +78,7 @@ const trailById = preparedQuery((db) =>
 
 export async function getTrail({ db }: Context, id: string): Promise<Trail> {
   const [row] = await trailById(db).execute({ id });
-  if (!row) throw new Refusal("not_found", "There is no such trail.");
+  if (!row) throw noSuchTrail();
   return toTrail(row);
 }
 

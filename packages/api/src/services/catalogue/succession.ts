@@ -1,12 +1,11 @@
 // Works out which stored trail or facility each incoming one is, so that ids outlive imports.
 import type { Catalogue, CatalogueTrail, Facility, Mode, Point, Position } from "@ski/shared";
 import {
+  boundsAround,
   boundsOf,
   boundsOverlap,
   linesOf,
-  METRES_PER_DEGREE,
   metresBetween,
-  metresPerDegreeEast,
   placeOf,
 } from "@ski/shared/track";
 
@@ -76,11 +75,7 @@ function claimByNearness(shapes: { id: string; positions: Position[] }[], reachM
   const boxed = shapes.map((shape) => ({ ...shape, bounds: boundsOf(shape.positions) }));
   return ({ id: storedId, location }: Stored): Claim[] => {
     const pin = placeOf(location.coordinates);
-    const [east, north] = [reachM / metresPerDegreeEast(pin.lat), reachM / METRES_PER_DEGREE];
-    const reach = boundsOf([
-      [pin.lon - east, pin.lat - north],
-      [pin.lon + east, pin.lat + north],
-    ]);
+    const reach = boundsAround(location.coordinates, reachM);
     return boxed
       .filter(({ bounds }) => boundsOverlap(bounds, reach))
       .flatMap(({ id, positions }) =>

@@ -1,5 +1,6 @@
 import type { Catalogue } from "@ski/shared";
 import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
 import type { Database } from "../../db/database";
 import { counties, facilities, towns, trails } from "../../db/schema";
 
@@ -15,8 +16,6 @@ async function inBatches<Row>(rows: Row[], write: (batch: Row[]) => Promise<unkn
 export const digestOf = (value: unknown): string =>
   Bun.SHA256.hash(JSON.stringify(value), "base64url");
 
-const snakeCase = (key: string) => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-
 /** Overwrites only the columns that the rows have, so a trail keeps its grooming. */
 export function upsert<Table extends typeof trails | typeof facilities>(
   tx: Database,
@@ -25,7 +24,7 @@ export function upsert<Table extends typeof trails | typeof facilities>(
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}).filter((key) => key !== "id");
   const set: Record<string, SQL> = Object.fromEntries(
-    columns.map((key) => [key, sql`excluded.${sql.identifier(snakeCase(key))}`]),
+    columns.map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
   );
   const target: typeof trails | typeof facilities = table;
   return inBatches(rows, (batch) =>

@@ -1,5 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { Activity, useDeferredValue } from "react";
+import { View } from "react-native";
 import { useRecording } from "@/stores/recording";
 import { IdleRecorder } from "./IdleRecorder";
 import { LiveRecorder } from "./LiveRecorder";
@@ -15,9 +16,11 @@ export function RecordTab() {
     <>
       {!recording && <IdleRecorder />}
       {/* Built ahead and out of sight, so that the tap on Start has only to show it. */}
-      <Activity mode={recording ? "visible" : "hidden"}>
-        <LiveRecorder />
-      </Activity>
+      <View style={{ flex: 1, display: recording ? "flex" : "none" }}>
+        <Activity mode={recording ? "visible" : "hidden"}>
+          <LiveRecorder />
+        </Activity>
+      </View>
     </>
   );
 }

@@ -1,6 +1,6 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { Button, Card, Notice, Text } from "@/components/ui";
-import { api } from "@/services/api";
+import { useSamples } from "@/queries/samples";
 import { recorder } from "@/services/recording";
 import { simulation, SPEED_UP } from "@/services/recording/simulation.web";
 import { useRecording } from "@/stores/recording";
@@ -15,9 +15,9 @@ async function startSimulatedSki(): Promise<void> {
 
 /** Shown only by a server that runs with sample data. */
 export function SimulationOffer() {
-  const { data } = useQuery({ queryKey: ["health"], queryFn: () => api("health", {}) });
+  const samples = useSamples();
   const { mutate, isPending } = useMutation({ mutationFn: startSimulatedSki, onError: showError });
-  if (!data?.samples) return null;
+  if (!samples) return null;
   return (
     <Card>
       <Text variant="meta" color="muted">

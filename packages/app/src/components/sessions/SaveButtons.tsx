@@ -4,8 +4,8 @@ import { router } from "expo-router";
 import { View } from "react-native";
 import { Button } from "@/components/ui";
 import { requireSignIn } from "@/services/account/requireSignIn";
+import { confirmFollowers } from "@/services/people/actions";
 import { saveRecording } from "@/services/sessions/saveRecording";
-import { confirmFollowers } from "@/services/sessions/sharing";
 import type { Choices } from "@/services/sessions/types";
 import { useUser } from "@/stores/account";
 import { useAudience } from "@/stores/audience";
@@ -29,8 +29,7 @@ export function SaveButtons({ id, choices, canShare }: Props) {
 
   const save = useMutation({
     async mutationFn(visibility: Visibility) {
-      if (!choices) return;
-      await saveRecording(id, { ...choices, visibility });
+      if (!choices || !(await saveRecording(id, { ...choices, visibility }))) return;
       router.dismissTo("/sessions");
       showToast(visibility === "private" ? sessions.saved : sharing.shared);
       if (visibility === "followers") await confirmFollowers(audience.letIn);

@@ -1,4 +1,3 @@
-import Slider from "@react-native-community/slider";
 import { previewOf, summariseTrack, trimTrack, type Track } from "@ski/shared/track";
 import { useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
@@ -8,6 +7,7 @@ import * as strings from "@/strings";
 import { formatTime } from "@/strings/format";
 import { useLook } from "@/theme";
 import { SessionFigures } from "./SessionFigures";
+import { Slider } from "./Slider";
 import { TraceThumbnail } from "./TraceThumbnail";
 
 /** The buttons move an end by this share of the track: finer than a gloved thumb can slide. */
@@ -29,7 +29,7 @@ interface EndProps {
 }
 
 function TrimEnd({ name, times, index, onMove }: EndProps) {
-  const { tw, colors } = useLook();
+  const { tw } = useLook();
   const { sessions } = strings;
   const step = Math.ceil(times.length * STEP);
   return (
@@ -42,19 +42,7 @@ function TrimEnd({ name, times, index, onMove }: EndProps) {
           repeatable
           onPress={() => onMove(index - step)}
         />
-        <Slider
-          accessibilityLabel={name}
-          aria-valuenow={index}
-          style={tw`h-12 flex-1`}
-          value={index}
-          maximumValue={times.length - 1}
-          step={1}
-          tapToSeek
-          thumbTintColor={colors.brand}
-          minimumTrackTintColor={colors.outline}
-          maximumTrackTintColor={colors.outline}
-          onValueChange={onMove}
-        />
+        <Slider label={name} value={index} max={times.length - 1} onChange={onMove} />
         <IconButton
           icon="add-circle-outline"
           label={sessions.later(name)}

@@ -4,7 +4,7 @@ import { files } from "@/device/files";
 import { keyValue } from "@/device/keyValue";
 import { clearSharedFiles, shareFile } from "@/device/share";
 import { stopSavingOfflineCache } from "@/queries/offlineCache";
-import { useConnection } from "@/stores/connection";
+import { isOnline } from "@/stores/connection";
 import { useSettings } from "@/stores/settings";
 import { credentials } from "../api";
 import { outbox } from "../outbox";
@@ -15,8 +15,6 @@ import { sessionStore } from "../sessions/storage";
 import { catchUp, loadFromPhone } from "../startup";
 import { createDeletion } from "./createDeletion";
 import { createExport, exportText, type DataExport, type ExportedRecording } from "./createExport";
-
-const isOnline = () => useConnection.getState().isOnline;
 
 function openRecording(): ExportedRecording | null {
   const { recording } = recorder.state.getState();

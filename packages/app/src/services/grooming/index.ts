@@ -1,6 +1,5 @@
 import type { Facility, GroomingBody } from "@ski/shared";
 import { newId } from "@/device/crypto";
-import { credentials } from "../api";
 import { outbox } from "../outbox";
 import type { GroomingTime } from "./time";
 
@@ -18,6 +17,3 @@ export function requestGroomerRole(facility: Facility, note?: string): Promise<v
   const body = { id: newId(), facilityId: facility.id, note };
   return outbox.add({ kind: "roleRequest", body, facilityName: facility.name });
 }
-
-// The account lists its open requests, and takes over from the outbox in showing this one.
-outbox.onDelivered("roleRequest", () => credentials.refresh());

@@ -1,6 +1,6 @@
 import { newId } from "@/device/crypto";
 import { keyValue } from "@/device/keyValue";
-import { useConnection } from "@/stores/connection";
+import { isOnline } from "@/stores/connection";
 import { credentials } from "../api";
 import { reviewer, sessionStore } from "../sessions/storage";
 import { createSessionSender } from "../sessions/uploadSession";
@@ -11,9 +11,11 @@ export const outbox = createOutbox({
   keyValue,
   credentials,
   senders: createSenders(createSessionSender(sessionStore, reviewer)),
-  isOnline: () => useConnection.getState().isOnline,
+  isOnline,
   now: () => Date.now(),
   newId,
 });
 
 outbox.onDelivered("displayName", (_write, user) => credentials.updateUser(user));
+// The account lists its open requests, and takes over from the outbox in showing this one.
+outbox.onDelivered("roleRequest", () => credentials.refresh());

@@ -19,6 +19,11 @@ export const follow = (person: Person) => send({ kind: "follow", person, followi
 export const confirmFollower = (person: Person) =>
   send({ kind: "confirmFollower", person }, strings.people.confirmedToast(person.displayName));
 
+/** Sharing lets in the new followers who were named beside the button. */
+export async function confirmFollowers(people: Person[]): Promise<void> {
+  for (const person of people) await send({ kind: "confirmFollower", person });
+}
+
 export const unblock = (person: Person) =>
   send(
     { kind: "block", person, blocked: false },

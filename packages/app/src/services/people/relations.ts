@@ -38,7 +38,7 @@ export function relationAfter(relation: Relation, write: RelationWrite): Relatio
 export const isNewFollower = ({ followsMe, confirmedByMe }: Relation): boolean =>
   followsMe && !confirmedByMe;
 
-export const endsMyFollow = (write: RelationWrite): boolean =>
+const endsMyFollow = (write: RelationWrite): boolean =>
   write.kind === "follow" ? !write.following : write.kind === "block" && write.blocked;
 
 /** What writes that are still on the phone mean for what it shows. */

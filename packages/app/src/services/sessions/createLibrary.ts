@@ -2,6 +2,7 @@ import { isShareable, Refusal, type Visibility } from "@ski/shared";
 import type { KeyValueStore } from "@/device/types";
 import type { Credentials } from "../account/createCredentials";
 import type { Outbox } from "../outbox/createOutbox";
+import { coalesced } from "../turns";
 import type { Review, Reviewer } from "./createReviewer";
 import type { SessionStore } from "./createSessionStore";
 import { createSessionSync } from "./createSessionSync";
@@ -100,6 +101,14 @@ export function createLibrary(deps: Dependencies) {
     });
   }
 
+  async function rematchOutdated() {
+    for (const { id, original, sport } of store.all()) {
+      if (original && original.nearbyKey !== (await reviewer.nearbyKey(original.bounds, sport))) {
+        await rematch(id);
+      }
+    }
+  }
+
   return {
     state: store.state,
     has: (id: string): boolean => Boolean(store.get(id)?.original),
@@ -165,13 +174,7 @@ export function createLibrary(deps: Dependencies) {
     },
 
     /** After the phone's trails have changed: matches again the sessions that lie among them. */
-    async rematchAll() {
-      for (const { id, original, sport } of store.all()) {
-        if (original && original.nearbyKey !== (await reviewer.nearbyKey(original.bounds, sport))) {
-          await rematch(id);
-        }
-      }
-    },
+    rematchAll: coalesced(rematchOutdated),
 
     /** Every session that this user may see, with its whole track. */
     async exportAll() {

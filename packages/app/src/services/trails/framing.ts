@@ -1,6 +1,6 @@
 import type { Camera, MapView } from "@ski/map";
 import type { Bounds, Position } from "@ski/shared";
-import { boundsOf, METRES_PER_DEGREE, metresPerDegreeEast } from "@ski/shared/track";
+import { boundsAround, boundsOf } from "@ski/shared/track";
 import type { ListedTrail } from "./countyFile";
 
 /** A little further out than the map starts to draw lines, so that they are there by then. */
@@ -20,14 +20,9 @@ export function areaToDraw(camera: Camera | null): Bounds | null {
 }
 
 /** A view of a place and its trails. */
-export function viewOf([lon, lat]: Position, trails: ListedTrail[] = []): MapView {
+export function viewOf(place: Position, trails: ListedTrail[] = []): MapView {
   const aroundM = SURROUNDINGS_M[trails.some(({ hasLine }) => hasLine) ? "lines" : "pins"];
-  const across = aroundM / metresPerDegreeEast(lat);
-  const along = aroundM / METRES_PER_DEGREE;
-  const boxes: Bounds[] = [
-    [lon - across, lat - along, lon + across, lat + along],
-    ...trails.map(({ bounds }) => bounds),
-  ];
+  const boxes = [boundsAround(place, aroundM), ...trails.map(({ bounds }) => bounds)];
   const corners = boxes.flatMap(([west, south, east, north]): Position[] => [
     [west, south],
     [east, north],
