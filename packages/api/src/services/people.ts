@@ -53,7 +53,7 @@ export async function searchPeople(me: Actor, typed: string): Promise<Page<Relat
   );
   const ranks = [
     eq(users.username, query.toLowerCase()),
-    sql`(' ' || ${users.searchText} like ${`% ${folded}%`})`,
+    sql`(${like(users.searchText, `${folded}%`)} or ${like(users.searchText, `% ${folded}%`)})`,
   ];
   // A page of each rank is enough to choose from, however many skiers share the name.
   const candidates = [...ranks, undefined].map(
