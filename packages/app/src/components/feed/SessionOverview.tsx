@@ -34,24 +34,26 @@ export function SessionOverview({ session, me, onComments }: Props) {
     <View style={tw`gap-4 pb-2`}>
       <View style={tw`gap-2`}>
         <SessionByline session={session} />
-        <View style={tw`flex-row items-center`}>
-          <Text role="heading" variant="title" style={tw`min-w-0 flex-1`}>
+        <View style={tw`flex-row flex-wrap items-center justify-end`}>
+          <Text role="heading" variant="title" style={tw`max-w-full grow`}>
             {session.title}
           </Text>
-          {isShared && (
-            <IconButton
-              icon="share-outline"
-              label={feed.shareLink}
-              onPress={() => shareSessionLink(id)}
-            />
-          )}
-          {!isMine && (
-            <IconButton
-              icon="flag-outline"
-              label={flags.titles.session}
-              onPress={() => setFlagging(true)}
-            />
-          )}
+          <View style={tw`flex-row`}>
+            {isShared && (
+              <IconButton
+                icon="share-outline"
+                label={feed.shareLink}
+                onPress={() => shareSessionLink(id)}
+              />
+            )}
+            {!isMine && (
+              <IconButton
+                icon="flag-outline"
+                label={flags.titles.session}
+                onPress={() => setFlagging(true)}
+              />
+            )}
+          </View>
         </View>
       </View>
       <SessionPlace session={session} />
