@@ -203,9 +203,11 @@ describe("storage", () => {
       { t: T0 + 600_000, event: "stop" },
     ]);
     await phone.library.save("a", blind, CHOICES);
-    expect(await phone.library.exportAll()).toMatchObject([
-      { distanceM: 0, elapsedSec: 600, track: [] },
-    ]);
+    expect(await phone.library.exportOne(phone.store.get("a"))).toMatchObject({
+      distanceM: 0,
+      elapsedSec: 600,
+      track: [],
+    });
   });
 
   test("1,000 sessions, 50 of them 7 hours long, fit Android's limits and all open", async () => {
@@ -242,7 +244,8 @@ describe("storage", () => {
     const disk = createDisk();
     disk.rows.set(`session:${row.id}`, JSON.stringify(row));
     disk.contents.set(`tracks/${row.id}`, fixture("session-track-v1.bin"));
-    const [session] = await (await open(disk)).library.exportAll();
+    const { library } = await open(disk);
+    const session = await library.exportOne(library.visible()[0]);
     expect(session).toMatchObject({
       title: "Frozen sample",
       sport: "skate",

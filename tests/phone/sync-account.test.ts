@@ -1,4 +1,5 @@
 import { Refusal, serverExport, Unreachable } from "@ski/shared";
+import { trackToText } from "@ski/shared/track";
 import { expect, test } from "bun:test";
 import { createAccess, RecordingOpen } from "@/services/account/createAccess";
 import { createDeletion, DeletionUnconfirmed } from "@/services/account/createDeletion";
@@ -20,19 +21,15 @@ async function open(disk = createDisk()) {
   const phone = launchPhone(disk, { transport, isOnline });
   await phone.load();
   const { keyValue, files } = phone.life;
-  const readPhone = async () => ({
-    sessions: await phone.library.exportAll(),
-    reports: [],
-    openRecording: null,
-    settings: {},
-  });
+  const readPhone = () => ({ reports: [], openRecording: null, settings: {} });
   const gather = createExport({ ...phone, isOnline, readPhone, now: Date.now });
   return {
     ...phone,
     disk,
     link,
     account: phone.credentials.state.getState,
-    exportFile: async () => JSON.parse([...exportText(await gather())].join("")),
+    gather,
+    exportFile: async () => JSON.parse((await Promise.all(exportText(await gather()))).join("")),
     deleteAll: createDeletion({
       ...phone,
       keyValue,
@@ -211,6 +208,28 @@ test("an export has whole tracks, the latest edits, and no deleted session", asy
   expect(serverExport.safeParse(frozenExport).success).toBe(true);
   for (const part of [(all) => all, (all) => all.sessions[0], (all) => all.unsent[0]])
     expect(part(file)).toContainKeys(Object.keys(part(frozenExport)));
+});
+
+test("an export fetches only the tracks that the phone lacks, and reads one at a time", async () => {
+  const { phone, skier } = await signedIn();
+  await phone.ski("Here", "followers");
+  await phone.outbox.flush();
+  const elsewhere = { id: crypto.randomUUID(), title: "Elsewhere", visibility: "followers" };
+  const [here] = (await skier.call("exportAccount")).sessions;
+  const track = trackToText(outing(Date.now()).track);
+  await skier.call("saveSession", { body: { ...here, ...elsewhere, track } });
+
+  const asked = [];
+  phone.link.pass = (route, send) => (asked.push(route), send());
+  phone.disk.fileReads = 0;
+  const data = await phone.gather();
+  expect(asked.slice(2)).toEqual([`GET /api/sessions/${elsewhere.id}`]);
+  expect(phone.disk.fileReads).toBe(0);
+  const sessions = await Promise.all(data.sessions.map((read) => read()));
+  expect(Object.fromEntries(sessions.map(({ title, track }) => [title, track.length]))).toEqual({
+    Here: 19,
+    Elsewhere: 19,
+  });
 });
 
 test("an export holds nothing of another account, and is partial without the server", async () => {

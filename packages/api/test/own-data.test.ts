@@ -80,6 +80,14 @@ test("after an account is deleted nothing refers to it, and threads that it wrot
   );
 });
 
+test("the export can leave the tracks out, and nothing else", async () => {
+  const { owner } = (await fullLife()).people;
+  const whole = await owner.call("exportAccount");
+  const light = await owner.call("exportAccount", { query: { tracks: "none" } });
+  const sessions = whole.sessions.map((session) => ({ ...session, track: [] }));
+  expect(light).toEqual({ ...whole, exportedAt: light.exportedAt, sessions });
+});
+
 test("the export holds all that a skier wrote, with tracks", async () => {
   const { api, people, session, hidden, friends, own, report, grooming } = await fullLife();
   const { owner, confirmed, unconfirmed, blocked } = people;

@@ -20,5 +20,5 @@ export function accountRoutes(bind: Bind): void {
   bind("getAccount", getAccount);
   bind("editProfile", (me, { body }) => editProfile(me, body.displayName));
   bind("deleteAccount", deleteAccount);
-  bind("exportAccount", exportAccount);
+  bind("exportAccount", (me, { query }) => exportAccount(me, query.tracks === "whole"));
 }

@@ -1,6 +1,6 @@
 import type { ExportedSession, ServerExport } from "@ski/shared";
 import { trackFromText, trackPoints } from "@ski/shared/track";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import {
   blocks,
@@ -58,9 +58,13 @@ async function allButSessions(me: Actor): Promise<Omit<ServerExport, "sessions">
   };
 }
 
-async function exportedSession({ db }: Actor, id: string): Promise<ExportedSession | undefined> {
+async function exportedSession(
+  { db }: Actor,
+  id: string,
+  withTrack: boolean,
+): Promise<ExportedSession | undefined> {
   const [row] = await db
-    .select({ own: ownFields, track: sessions.track })
+    .select({ own: ownFields, track: withTrack ? sessions.track : sql<null>`null` })
     .from(sessions)
     .where(eq(sessions.id, id));
   if (!row) return undefined;
@@ -69,7 +73,7 @@ async function exportedSession({ db }: Actor, id: string): Promise<ExportedSessi
 }
 
 /** Years of tracks are hundreds of megabytes as JSON, so sessions are sent one at a time. */
-export async function exportAccount(me: Actor): Promise<JsonStream> {
+export async function exportAccount(me: Actor, withTracks: boolean): Promise<JsonStream> {
   const head = JSON.stringify(await allButSessions(me));
   const owned = await me.db
     .select({ id: sessions.id })
@@ -81,7 +85,7 @@ export async function exportAccount(me: Actor): Promise<JsonStream> {
     yield `${head.slice(0, -1)},"sessions":[`;
     let separator = "";
     for (const { id } of owned) {
-      const session = await exportedSession(me, id);
+      const session = await exportedSession(me, id, withTracks);
       if (!session) continue;
       yield separator + JSON.stringify(session);
       separator = ",";

@@ -6,10 +6,10 @@ import type { FileToShare } from "./types";
 const exportFolder = () => new Directory(Paths.cache, "exports");
 
 /** Opens the share sheet. It also resolves when the user cancels, so claim no success. */
-export async function shareFile({ name, mimeType, text }: FileToShare): Promise<void> {
+export async function shareFile({ name, mimeType, pieces }: FileToShare): Promise<void> {
   const file = new File(exportFolder(), name);
   file.create({ intermediates: true, overwrite: true });
-  for (const piece of typeof text === "string" ? [text] : text) appendTo(file, piece);
+  for (const piece of pieces) appendTo(file, await piece);
   await shareAsync(file.uri, { mimeType });
 }
 

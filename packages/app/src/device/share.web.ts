@@ -1,10 +1,11 @@
 import type { FileToShare } from "./types";
 
 /** A browser's share sheet is its download. */
-export async function shareFile({ name, mimeType, text }: FileToShare): Promise<void> {
+export async function shareFile({ name, mimeType, pieces }: FileToShare): Promise<void> {
+  const parts: Blob[] = [];
+  for (const piece of pieces) parts.push(new Blob([await piece]));
   const link = document.createElement("a");
-  const pieces = typeof text === "string" ? [text] : [...text];
-  link.href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);

@@ -33,8 +33,8 @@ export interface SecretStore {
 export interface FileToShare {
   name: string;
   mimeType: string;
-  /** In pieces if it is too large to pass to the native side at once. */
-  text: string | Iterable<string>;
+  /** Taken one at a time, so that a large file is never in memory whole. */
+  pieces: Iterable<string | Promise<string>>;
 }
 
 export interface LocationAccess {

@@ -102,7 +102,12 @@ const accountEndpoints = {
     reply: account,
   },
   deleteAccount: { route: "DELETE /me", summary: "Delete the account and all its records" },
-  exportAccount: { route: "GET /export", summary: "All the account's data", reply: serverExport },
+  exportAccount: {
+    route: "GET /export",
+    summary: "All the account's data; with tracks=none, every track is left empty",
+    query: z.object({ tracks: z.enum(["whole", "none"]).default("whole") }),
+    reply: serverExport,
+  },
 } as const satisfies Record<string, Endpoint>;
 
 const sessionEndpoints = {

@@ -26,11 +26,11 @@ function openRecording(): ExportedRecording | null {
 export const gatherExport = createExport({
   credentials,
   outbox,
+  library,
   isOnline,
   now: () => Date.now(),
-  readPhone: async () => ({
+  readPhone: () => ({
     openRecording: openRecording(),
-    sessions: await library.exportAll(),
     reports: ownReports.sentAsGuest(),
     settings: useSettings.getState(),
   }),
@@ -42,7 +42,7 @@ export async function shareExport(data: DataExport): Promise<void> {
   await shareFile({
     name: `ski-trail-${data.exportedAt.slice(0, 10)}${data.partial ? "-partial" : ""}.json`,
     mimeType: "application/json",
-    text: exportText(data),
+    pieces: exportText(data),
   });
 }
 

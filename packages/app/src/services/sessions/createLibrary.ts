@@ -176,12 +176,7 @@ export function createLibrary(deps: Dependencies) {
     /** After the phone's trails have changed: matches again the sessions that lie among them. */
     rematchAll: coalesced(rematchOutdated),
 
-    /** Every session that this user may see, with its whole track. */
-    async exportAll() {
-      const exported = [];
-      for (const session of visible()) exported.push(await exportSession(session, store, reviewer));
-      return exported;
-    },
+    exportOne: (session: LocalSession) => exportSession(session, store, reviewer),
   };
 }
 

@@ -12,7 +12,7 @@ export function shareAsGpx({ title, sport, startedAt }: LocalSession, track: Tra
   return shareFile({
     name: `${sport}-${lightFormat(startedAt, "yyyy-MM-dd-HHmm")}.gpx`,
     mimeType: "application/gpx+xml",
-    text: writeGpx({ title, sport, track }),
+    pieces: [writeGpx({ title, sport, track })],
   });
 }
 
