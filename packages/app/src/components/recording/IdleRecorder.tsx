@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Platform, View } from "react-native";
 import { Icon, Screen, Text, Touchable, type IconName } from "@/components/ui";
 import { startRecording } from "@/services/recording/actions";
@@ -13,7 +14,7 @@ const PROMISES: [IconName, string][] = [
   ["lock-closed-outline", promises.private],
 ];
 
-export function IdleRecorder() {
+export const IdleRecorder = memo(function IdleRecorder() {
   const { tw } = useLook();
   const sport = useSettings(sportToRecord);
   return (
@@ -48,4 +49,4 @@ export function IdleRecorder() {
       <SimulationOffer />
     </Screen>
   );
-}
+});

@@ -112,9 +112,9 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
       }
       onEndReached={moreLabel ? undefined : () => setEndReachedAt(items.length)}
       onEndReachedThreshold={2}
-      // Ten cards at once, the default, would hold up a scroll for several frames.
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={16}
+      // The defaults keep 21 screens of cards, and add ten at a time.
+      windowSize={7}
+      maxToRenderPerBatch={3}
       refreshControl={
         <RefreshControl
           refreshing={isPulled && !query.isPaused}
