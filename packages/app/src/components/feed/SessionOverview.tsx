@@ -6,7 +6,7 @@ import { FlagSheet } from "@/components/people/FlagSheet";
 import { SessionFigures } from "@/components/sessions/SessionFigures";
 import { SkiedTrails } from "@/components/sessions/SkiedTrails";
 import { SplitBars } from "@/components/sessions/SplitBars";
-import { Button, IconButton, Text } from "@/components/ui";
+import { Button, Text } from "@/components/ui";
 import { shareSessionLink } from "@/services/feed/actions";
 import * as strings from "@/strings";
 import { useLook } from "@/theme";
@@ -34,27 +34,9 @@ export function SessionOverview({ session, me, onComments }: Props) {
     <View style={tw`gap-4 pb-2`}>
       <View style={tw`gap-2`}>
         <SessionByline session={session} />
-        <View style={tw`flex-row flex-wrap items-center justify-end`}>
-          <Text role="heading" variant="title" style={tw`max-w-full grow`}>
-            {session.title}
-          </Text>
-          <View style={tw`flex-row`}>
-            {isShared && (
-              <IconButton
-                icon="share-outline"
-                label={feed.shareLink}
-                onPress={() => shareSessionLink(id)}
-              />
-            )}
-            {!isMine && (
-              <IconButton
-                icon="flag-outline"
-                label={flags.titles.session}
-                onPress={() => setFlagging(true)}
-              />
-            )}
-          </View>
-        </View>
+        <Text role="heading" variant="title">
+          {session.title}
+        </Text>
       </View>
       <SessionPlace session={session} />
       <SessionFigures session={session} />
@@ -64,14 +46,35 @@ export function SessionOverview({ session, me, onComments }: Props) {
           <KudosGivers session={session} me={me} />
         </View>
       )}
-      {isMine && (
-        <Button
-          variant="secondary"
-          icon="create-outline"
-          label={isShared ? feed.manage : feed.edit}
-          onPress={() => router.navigate({ pathname: "/my-session/[id]", params: { id } })}
-        />
-      )}
+      <View style={tw`flex-row flex-wrap gap-2`}>
+        {isShared && (
+          <Button
+            variant="ghost"
+            icon="share-outline"
+            label={feed.shareLink}
+            onPress={() => shareSessionLink(id)}
+            style={tw`grow px-2`}
+          />
+        )}
+        {isMine && (
+          <Button
+            variant="secondary"
+            style={tw`grow`}
+            icon="create-outline"
+            label={isShared ? feed.manage : feed.edit}
+            onPress={() => router.navigate({ pathname: "/my-session/[id]", params: { id } })}
+          />
+        )}
+        {!isMine && (
+          <Button
+            variant="ghost"
+            icon="flag-outline"
+            label={flags.titles.session}
+            onPress={() => setFlagging(true)}
+            style={tw`grow px-2`}
+          />
+        )}
+      </View>
       <SkiedTrails trails={session.trails} />
       <SplitBars splits={session.splits} />
       {isFlagging && (
