@@ -2,6 +2,7 @@
 import { point } from "@ski/shared";
 import { SWEDEN_BOUNDS, TILE_ZOOMS, type TileAddress } from "@ski/shared/basemap";
 import type { Feature, Position } from "geojson";
+import type { LegacyFeature } from "geojson-vt";
 import { z } from "zod";
 import { compress, type StoredTile } from "./archive";
 import { coastLayers, encodeTile, polygonsOf, tileCutter } from "./coast";
@@ -55,6 +56,26 @@ function landOf({ geometry, properties }: Country, isRounded: boolean): Feature 
   };
 }
 
+/** Two pixels square, in 4096ths of a tile. */
+const SPECK_AREA = 16 * 16;
+
+function ringArea(ring: [number, number][]): number {
+  const doubled = ring.reduce((sum, [x, y], i) => {
+    const [nextX, nextY] = ring[(i + 1) % ring.length]!;
+    return sum + x * nextY - nextX * y;
+  }, 0);
+  return Math.abs(doubled) / 2;
+}
+
+/** Lakes and islands too small to make out would be half of what the first map has to draw. */
+function withoutSpecks(land: LegacyFeature[]): LegacyFeature[] {
+  return land.flatMap((feature) => {
+    if (feature.type !== 3) return [];
+    const geometry = feature.geometry.filter((ring) => ringArea(ring) >= SPECK_AREA);
+    return geometry.length > 0 ? { ...feature, geometry } : [];
+  });
+}
+
 export function starterTiles(countries: Country[], towns: Town[]): StoredTile[] {
   const maxZoom = TILE_ZOOMS.regional;
   const rough = countries.map((country) => landOf(country, false));
@@ -72,7 +93,7 @@ export function starterTiles(countries: Country[], towns: Town[]): StoredTile[] 
   );
 
   const tileAt = (address: TileAddress): StoredTile => {
-    const land = (address.z < maxZoom ? cutOverview : cutRegional)(address);
+    const land = address.z < maxZoom ? withoutSpecks(cutOverview(address)) : cutRegional(address);
     const least = LEAST_POPULATION[address.z] ?? 0;
     const features = cutTowns(address).filter(({ tags }) => Number(tags?.population) >= least);
     return {
