@@ -1,13 +1,15 @@
 import type { Scheme } from "@ski/map";
 import { createContext, use, type ReactNode } from "react";
-import { Appearance, useColorScheme } from "react-native";
-import { create } from "twrnc";
+import { Appearance, Platform, useColorScheme } from "react-native";
+// Not from "twrnc" itself, which builds a default theme as it loads.
+import create from "twrnc/create";
 import { PALETTES } from "./colors";
 
 // One twrnc instance per scheme, with the same colour roles, so that no class needs `dark:`.
 function createLook(scheme: Scheme) {
   const colors = PALETTES[scheme];
-  const tw = create({ theme: { colors, extend: { borderRadius: { card: "10px" } } } });
+  const theme = { colors, extend: { borderRadius: { card: "10px" } } };
+  const tw = create({ theme }, Platform.OS, Platform.constants?.reactNativeVersion);
   return { scheme, colors, tw };
 }
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, Text, Touchable, type IconName } from "@/components/ui";
 import { showRecordTab, showSummary } from "@/services/recording/actions";
@@ -66,9 +66,12 @@ const ROOM_FOR_BAR = { height: 48 };
 function UnderLiveBar({ children }: { children: ReactNode }) {
   const status = useRecording()?.status;
   const isFocused = useIsFocused();
+  // Laying out a screen that nobody sees must not hold up the timer.
+  const needsRoom = useDeferredValue(status !== undefined);
   return (
     <View style={{ flex: 1 }}>
-      {status && (isFocused ? <LiveBar status={status} /> : <View style={ROOM_FOR_BAR} />)}
+      {isFocused && status && <LiveBar status={status} />}
+      {!isFocused && needsRoom && <View style={ROOM_FOR_BAR} />}
       {children}
     </View>
   );
