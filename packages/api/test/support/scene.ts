@@ -57,6 +57,7 @@ function inputsFor(api, { owner, unconfirmed }, session, written) {
     recover: { body: { username, recoveryCode, newPassword: PASSWORD } },
     replaceRecoveryCode: { body: { currentPassword: PASSWORD } },
     changePassword: { body: { currentPassword: PASSWORD, newPassword: PASSWORD } },
+    exportAccount: { query: { tracks: "none" } },
     editProfile: { body: { displayName: "Renamed" } },
     saveSession: {
       body: sessionBody({
